@@ -1,0 +1,58 @@
+import antfu from '@antfu/eslint-config';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import tailwind from 'eslint-plugin-better-tailwindcss';
+import importX from 'eslint-plugin-import-x';
+
+// A layer may import from the layers after it, never from those before it.
+const layers = [
+  ['app'],
+  ['features/onboarding', 'features/dashboard', 'features/phone', 'features/settings'],
+  ['features/widget-editor', 'features/scenes', 'features/info'],
+  ['features/accessories/*.{ts,tsx}'],
+  ['features/accessories/types'],
+  ['features/accessories/common'],
+  ['stores'],
+  ['components/ui'],
+  ['lib'],
+  ['types'],
+].map(layer => layer.map(path => path.includes('*') ? `./src/${path}` : `./src/${path}/**`));
+
+export default antfu(
+  {
+    react: true,
+    typescript: true,
+    markdown: false,
+    stylistic: { semi: true },
+    ignores: ['src/types/uniwind.d.ts', 'tests/fixtures/**/*.json'],
+  },
+  {
+    rules: {
+      'node/prefer-global/process': 'off',
+      'react/no-implicit-key': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { 'ts/consistent-type-definitions': ['error', 'type'] },
+  },
+  {
+    files: ['{src,modules}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    plugins: { 'import-x': importX, 'better-tailwindcss': tailwind },
+    settings: {
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'better-tailwindcss': { entryPoint: 'src/global.css' },
+    },
+    rules: {
+      'ts/no-explicit-any': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', {
+        zones: layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })),
+      }],
+      'better-tailwindcss/no-unknown-classes': 'error',
+      'better-tailwindcss/no-conflicting-classes': 'error',
+    },
+  },
+);

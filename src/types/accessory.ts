@@ -1,0 +1,79 @@
+export const categories = ['light', 'thermostat', 'sensor', 'curtain', 'camera', 'switch', 'fan', 'lock', 'alarm'] as const;
+
+export type Category = (typeof categories)[number];
+
+/** Services that share a category with another, but look or behave differently. */
+export type Variant = 'outlet' | 'window' | 'heaterCooler';
+
+export type ClimateMode = 'off' | 'heat' | 'cool' | 'auto';
+export type AlarmMode = 'home' | 'away' | 'night' | 'disarmed';
+
+/** Temperatures are Celsius; colour temperature is in mired. */
+type CharacteristicValues = {
+  on: boolean;
+  brightness: number;
+  hue: number;
+  saturation: number;
+  colorTemperature: number;
+  speed: number;
+  temperature: number;
+  humidity: number;
+  targetTemperature: number;
+  heatThreshold: number;
+  coolThreshold: number;
+  mode: ClimateMode;
+  activity: 'idle' | 'heating' | 'cooling';
+  position: number;
+  targetPosition: number;
+  movement: 'closing' | 'opening' | 'stopped';
+  hold: boolean;
+  lockState: 'unlocked' | 'locked' | 'jammed' | 'unknown';
+  lockTarget: 'unlocked' | 'locked';
+  alarmState: AlarmMode | 'triggered';
+  alarmTarget: AlarmMode;
+};
+
+export type Characteristic = keyof CharacteristicValues;
+export type Value = CharacteristicValues[Characteristic];
+
+/** A value that is missing or malformed is `undefined`, never 0. */
+export type Values = Partial<CharacteristicValues>;
+
+export type Limits = {
+  writable: boolean;
+  min: number;
+  max: number;
+  step: number;
+  /** Where the device takes only some values: its modes, for example. */
+  allowed?: Value[];
+};
+
+/** One HomeKit service, as in Apple's Home app: a five-outlet strip is five accessories. */
+export type Accessory = {
+  id: string;
+  homeId: string;
+  name: string;
+  parentName: string;
+  /** Empty where the device has no room. */
+  roomName: string;
+  category: Category;
+  variant?: Variant;
+  reachable: boolean;
+  characteristics: Values;
+  /** Has an entry for each characteristic that the device has. */
+  limits: Partial<Record<Characteristic, Limits>>;
+};
+
+/** An accessory as screens show it: the confirmed values with the pending ones laid over them. */
+export type LiveAccessory = Accessory & {
+  /** A command awaits the framework's answer. */
+  pending: boolean;
+  /** A curtain, lock or alarm is on its way to its target. */
+  travelling: boolean;
+  /** A lock or alarm whose state may be stale, until it is read again. */
+  updating: boolean;
+};
+
+export function characteristicsOf<T>(record: Partial<Record<Characteristic, T>>): Characteristic[] {
+  return Object.keys(record) as Characteristic[];
+}

@@ -1,0 +1,49 @@
+import type { Bridge, BridgeEvents, BridgeFailureName } from '@modules/homekit-driver';
+import * as z from 'zod/mini';
+import { DriverError } from '../driver';
+
+const UNREACHABLE_CODES: ReadonlySet<string> = new Set<BridgeFailureName>([
+  'accessoryNotReachable',
+  'operationTimedOut',
+]);
+
+const codedError = z.object({ code: z.string() });
+
+function toDriverError(error: unknown): DriverError {
+  const code = codedError.safeParse(error).data?.code;
+  const kind = code !== undefined && UNREACHABLE_CODES.has(code) ? 'unreachable' : 'refused';
+  return new DriverError(kind, error instanceof Error ? error.message : String(error));
+}
+
+/** Calls the bridge and validates its answer. Whatever goes wrong becomes a `DriverError`. */
+export async function ask<Answer>(call: () => Promise<unknown>, schema: z.ZodMiniType<Answer>): Promise<Answer> {
+  let answer: unknown;
+  try {
+    answer = await call();
+  }
+  catch (error) {
+    throw toDriverError(error);
+  }
+  const result = schema.safeParse(answer);
+  if (!result.success)
+    throw new DriverError('refused', 'HomeKit sent an answer that can\'t be read');
+  return result.data;
+}
+
+export async function tell(call: () => Promise<unknown>): Promise<void> {
+  await ask(call, z.unknown());
+}
+
+/** Listens to one of the bridge's events, and skips those that are malformed. */
+export function watch<Payload>(
+  bridge: Bridge,
+  name: keyof BridgeEvents,
+  schema: z.ZodMiniType<Payload>,
+  listener: (payload: Payload) => void,
+) {
+  return bridge.addListener(name, (payload) => {
+    const result = schema.safeParse(payload);
+    if (result.success)
+      listener(result.data);
+  });
+}

@@ -1,8 +1,8 @@
-import type { Bridge, BridgeEvents, BridgeFailureName } from '@modules/homekit-driver';
+import type { Bridge, BridgeEvents, BridgeFailureCode } from '@modules/homekit-driver';
 import * as z from 'zod/mini';
 import { DriverError } from '../driver';
 
-const UNREACHABLE_CODES: ReadonlySet<string> = new Set<BridgeFailureName>([
+const UNREACHABLE_CODES: ReadonlySet<string> = new Set<BridgeFailureCode>([
   'accessoryNotReachable',
   'operationTimedOut',
 ]);

@@ -8,7 +8,7 @@ import * as payloads from './payloads';
 import { awaitPermission, permissionOf } from './permission';
 
 const styles = StyleSheet.create({
-  picture: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  picture: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
 });
 
 function pictureOf({ SnapshotView }: HomeKitModule) {

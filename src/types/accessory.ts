@@ -74,6 +74,6 @@ export type LiveAccessory = Accessory & {
   updating: boolean;
 };
 
-export function characteristicsOf<T>(record: Partial<Record<Characteristic, T>>): Characteristic[] {
+export function characteristicsOf(record: Partial<Record<Characteristic, unknown>>): Characteristic[] {
   return Object.keys(record) as Characteristic[];
 }

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, useAnimatedValue } from 'react-native';
+
+export type FadeProps = Pick<ViewProps, 'style' | 'children'> & { opacity: number };
+
+/** A layer over its whole parent that takes no touches, and moves to each new opacity in 300 ms. */
+export function Fade({ opacity, style, children }: FadeProps): ReactNode {
+  const shown = useAnimatedValue(opacity);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
+      Animated.timing(shown, { toValue: opacity, duration: reduced ? 0 : 300, useNativeDriver: true }).start());
+  }, [shown, opacity]);
+  return <Animated.View style={[StyleSheet.absoluteFill, style, { opacity: shown, pointerEvents: 'none' }]}>{children}</Animated.View>;
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import type { PressableProps } from 'react-native';
+import type { IconSquareProps } from './icon-square';
+import type { Tone } from './tones';
+import { Pressable, View } from 'react-native';
+import { IconSquare } from './icon-square';
+import { CheckMark, SwitchMark } from './marks';
+import { Text } from './text';
+
+export type RowProps = Omit<PressableProps, 'children' | 'role'> & {
+  title: string;
+  icon?: IconSquareProps;
+  detail?: string;
+  detailTone?: Tone;
+  /** With a role other than `button`, the row shows `checked` as a mark. */
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
+  checked?: boolean;
+  /** Drawn inside the row's touch area. */
+  accessory?: ReactNode;
+  /** Buttons of their own, beside it. */
+  trailing?: ReactNode;
+};
+
+export function Row({ title, icon, detail, detailTone = 'muted', role = 'button', checked = false, accessory, trailing, testID, ...props }: RowProps): ReactNode {
+  const Mark = role === 'switch' ? SwitchMark : CheckMark;
+  const Area = props.onPress ? Pressable : View;
+  const touch = props.onPress && { role, 'aria-checked': role === 'button' ? undefined : checked, ...props };
+  return (
+    <View testID={testID} className="flex-row items-center">
+      <Area {...touch as object} className={`min-h-16 flex-1 flex-row items-center gap-3 px-4 py-2 ${touch ? 'active:opacity-60' : ''}`}>
+        {icon && <IconSquare small {...icon} />}
+        <View className="flex-1">
+          <Text type="name" numberOfLines={2}>{title}</Text>
+          {detail ? <Text type="small" tone={detailTone}>{detail}</Text> : null}
+        </View>
+        {accessory}
+        {role !== 'button' && <Mark checked={checked} />}
+      </Area>
+      {trailing ? <View className="flex-row items-center gap-1 pr-3">{trailing}</View> : null}
+    </View>
+  );
+}
+
+export function Heading({ children, className = 'px-4 pt-4 pb-2' }: { children: string; className?: string }): ReactNode {
+  return <Text role="heading" aria-level={2} type="overline" tone="muted" className={className}>{children}</Text>;
+}
+
+export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <View>
+      {title ? <Heading>{title}</Heading> : null}
+      <View className="overflow-hidden rounded-2xl bg-tile">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import type { GlyphName } from '@/lib/icons/glyphs';
+import { Pressable, View } from 'react-native';
+import { Glyph } from './glyph';
+import { Text } from './text';
+
+export type Segment<T> = { value: T; label: string; glyph?: GlyphName };
+
+type Props<T> = {
+  label: string;
+  segments: Segment<T>[];
+  value: T | undefined;
+  onChange: (value: T) => void;
+  /** Segments that send a command are buttons, as pressing one may not select it. */
+  commands?: boolean;
+  onPage?: boolean;
+};
+
+export function Segmented<T extends string>({ label, segments, value, onChange, commands, onPage }: Props<T>): ReactNode {
+  return (
+    <View role={commands ? 'group' : 'radiogroup'} aria-label={label} className={`flex-row flex-wrap rounded-2xl p-1 ${onPage ? 'bg-tile' : 'bg-well'}`}>
+      {segments.map((segment) => {
+        const selected = segment.value === value;
+        const tone = selected ? 'onInk' : 'muted';
+        return (
+          <Pressable
+            key={segment.value}
+            {...commands ? { 'role': 'button', 'aria-current': selected, 'accessibilityState': { selected } } : { 'role': 'radio', 'aria-checked': selected }}
+            onPress={() => onChange(segment.value)}
+            className={`min-h-11 min-w-16 flex-1 items-center justify-center gap-1 rounded-xl px-1 py-2 active:opacity-60 ${selected ? 'bg-ink' : ''}`}
+          >
+            {segment.glyph && <Glyph name={segment.glyph} tone={tone} />}
+            <Text type={segment.glyph ? 'smallStrong' : 'name'} tone={tone} className="text-center">{segment.label}</Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import type { DrawingProps } from './drawings';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { lazy, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+const SkiaDrawing = lazy(async () => {
+  // Without WebGL, Skia throws where no error boundary can catch it.
+  if (!document.createElement('canvas').getContext('webgl2'))
+    throw new Error('Skia needs WebGL');
+  await LoadSkiaWeb({ locateFile: file => `/${file}` });
+  return import('./drawings');
+});
+
+export function Drawing({ fallback, ...props }: DrawingProps & { fallback: ReactNode }): ReactNode {
+  return (
+    <ErrorBoundary fallbackRender={() => fallback}>
+      <Suspense fallback={fallback}><SkiaDrawing {...props} /></Suspense>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Moment } from './minute';
+
+type Zone = Omit<Moment, 'now'>;
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+// Building a formatter costs far more than using one.
+export function formatInstant(instant: number, locale: string, options: Intl.DateTimeFormatOptions): string {
+  const key = locale + JSON.stringify(options);
+  const format = formats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  formats.set(key, format);
+  return format.format(instant);
+}
+
+/** The system's 12- or 24-hour setting, which overrides the locale's habit. */
+export function hourCycleOf({ hour12 }: Zone): 'h12' | 'h23' | undefined {
+  return hour12 === undefined ? undefined : hour12 ? 'h12' : 'h23';
+}
+
+export function formatTime(instant: number, locale: string, zone: Zone, timeStyle: 'short' | 'medium' = 'short'): string {
+  return formatInstant(instant, locale, { timeZone: zone.timeZone, timeStyle, hourCycle: hourCycleOf(zone) });
+}
+
+/** Minutes since midnight on the wall clock. */
+export function minuteOfDay(instant: number, { timeZone }: Zone): number {
+  const [hours = 0, minutes = 0] = formatTime(instant, 'en-GB', { timeZone, hour12: false }).split(':').map(Number);
+  return hours * 60 + minutes;
+}

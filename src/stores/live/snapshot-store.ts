@@ -1,0 +1,48 @@
+import type { Snapshot } from '@/types/home';
+import pTimeout from 'p-timeout';
+import { create } from 'zustand';
+import { gateway } from '../gateway';
+import { entryOf } from './live-store';
+import { confirmValues } from './reports';
+import { markSilent } from './sync';
+
+const SNAPSHOT_EVERY_MS = 10_000;
+
+/** Some cameras take 15 s. */
+const SNAPSHOT_TIMEOUT_MS = 20_000;
+
+/** Each camera's last good snapshot. */
+export const useSnapshots = create<Record<string, Snapshot>>(() => ({}));
+
+const asking = new Set<string>();
+const polls = new Map<string, { viewers: number; timer: ReturnType<typeof setInterval> }>();
+
+/** Asks for a picture, unless one is on its way. A failure greys the camera and raises no toast. */
+export async function takeSnapshot(id: string): Promise<void> {
+  const entry = entryOf(id);
+  if (!entry || asking.has(id))
+    return;
+  asking.add(id);
+  try {
+    useSnapshots.setState({ [id]: await pTimeout(gateway().cameraSnapshot(id), { milliseconds: SNAPSHOT_TIMEOUT_MS }) });
+    confirmValues(entry, {});
+  }
+  catch {
+    markSilent(entry);
+  }
+  asking.delete(id);
+}
+
+/** Takes a snapshot now and every 10 s, until the returned function is called. Viewers of one camera share a timer. */
+export function pollSnapshots(id: string): () => void {
+  const poll = polls.get(id) ?? { viewers: 0, timer: setInterval(takeSnapshot, SNAPSHOT_EVERY_MS, id) };
+  polls.set(id, poll);
+  poll.viewers++;
+  void takeSnapshot(id);
+  return () => {
+    if (--poll.viewers > 0)
+      return;
+    clearInterval(poll.timer);
+    polls.delete(id);
+  };
+}

@@ -1,0 +1,28 @@
+import type { AccessoryType } from './common/look';
+import type { Category } from '@/types/accessory';
+import { alarmType } from './types/alarm';
+import { cameraType } from './types/camera';
+import { sensorType, thermostatType } from './types/climate';
+import { curtainType } from './types/curtain';
+import { fanType } from './types/fan';
+import { lightType } from './types/light';
+import { lockType } from './types/lock';
+import { switchType } from './types/switch';
+
+/** The tablet's chips after Overview, and the phone's category headings, in their order. */
+export const sections = ['lights', 'climate', 'curtains', 'cameras', 'switches', 'scenes', 'security', 'info'] as const;
+
+export type Section = (typeof sections)[number];
+
+/** Every tile, row, sheet and preview draws from this table. */
+export const accessoryTypes: Record<Category, AccessoryType & { section: Section }> = {
+  light: { ...lightType, section: 'lights' },
+  thermostat: { ...thermostatType, section: 'climate' },
+  sensor: { ...sensorType, section: 'climate' },
+  curtain: { ...curtainType, section: 'curtains' },
+  camera: { ...cameraType, section: 'cameras' },
+  switch: { ...switchType, section: 'switches' },
+  fan: { ...fanType, section: 'switches' },
+  lock: { ...lockType, section: 'security' },
+  alarm: { ...alarmType, section: 'security' },
+};

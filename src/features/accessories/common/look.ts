@@ -1,0 +1,52 @@
+import type { ComponentType } from 'react';
+import type { IconSquareProps, Tone } from '@/components/ui';
+import type { Wording } from '@/lib/i18n';
+import type { GlyphName } from '@/lib/icons/glyphs';
+import type { LiveAccessory, Values } from '@/types/accessory';
+import { iconForms } from '@/lib/icons/icon-forms';
+
+/** What a tile or row shows for an accessory's state. */
+export type Look = {
+  status: string;
+  /** For screen readers, where `status` doesn't say it all. */
+  spoken?: string;
+  tone?: Tone;
+  /** The colour of the icon's square and the tile's wash. Only an active accessory has one. */
+  accent?: string;
+  glyph: GlyphName;
+  /** What a tap does. Without it, a tap opens the details. */
+  action?: { changes: Values; label: string; glyph: GlyphName; lit?: boolean };
+  /** Only a lock or alarm has this. It keeps its state beside a custom icon. */
+  security?: 'secure' | 'open' | 'unsure';
+  /** Jammed or triggered: it must catch the eye from across a room. */
+  loud?: boolean;
+};
+
+export type ControlProps = { accessory: LiveAccessory };
+
+export type TileProps = ControlProps & { name: string; iconKey?: string; testID?: string; onCustomize?: () => void };
+
+export type AccessoryType = {
+  describe: (accessory: LiveAccessory, wording: Wording) => Look;
+  /** Stands for the type in lists that show no state, and so claims none. */
+  emblem: IconSquareProps;
+  /** The controls in the detail sheet. */
+  Details: ComponentType<ControlProps>;
+  /** Controls on the tile or row itself, for the states in which one tap isn't enough. */
+  quick?: { applies: (accessory: LiveAccessory) => boolean; Controls: ComponentType<ControlProps & { name: string }> };
+  /** Takes the place of the usual tile, and is two columns wide. */
+  WideTile?: ComponentType<TileProps>;
+  /** An active and a resting state, for the editor's preview. */
+  samples: Values[];
+};
+
+/** A custom icon in its active or resting form, or else the default one. */
+export function glyphFor(iconKey: string | undefined, active: boolean, fallback: GlyphName): GlyphName {
+  return iconForms(iconKey)?.[active ? 'active' : 'resting'] ?? fallback;
+}
+
+export function percent(value: number | undefined): string {
+  return value === undefined ? '—' : `${Math.round(value)}%`;
+}
+
+export const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');

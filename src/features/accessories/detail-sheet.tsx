@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Button, Sheet, Text } from '@/components/ui';
+import { useWording } from '@/lib/i18n';
+import { useCustomization } from '@/stores/layout/customization';
+import { useLiveAccessory } from '@/stores/live/live-store';
+import { useWatch } from '@/stores/live/use-watch';
+import { accessoryTypes } from './accessory-types';
+import { joined } from './common/look';
+import { StateHeader } from './common/state-header';
+import { lookOf } from './look-of';
+
+type Props = { id: string; onCustomize?: () => void; extraButton?: ReactNode };
+
+/** An accessory's full controls, on the tablet and the phone. */
+export function DetailSheet({ id, onCustomize, extraButton }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const accessory = useLiveAccessory(id);
+  const customization = useCustomization(id);
+  useWatch([id]);
+  if (!accessory)
+    return <Sheet title={t('state.removed')}><Text tone="muted">{t('control.removedHelp')}</Text></Sheet>;
+
+  const name = customization?.customName || accessory.name;
+  const look = lookOf(accessory, wording, customization?.iconKey);
+  const { Details } = accessoryTypes[accessory.category];
+  return (
+    <Sheet
+      title={name}
+      header={<StateHeader name={name} status={joined(look.status, accessory.roomName)} tone={look.tone} icon={look.icon} />}
+      footer={(
+        <>
+          {onCustomize && <Button label={t('editor.title')} glyph="pencil-outline" onPress={onCustomize} className="grow" />}
+          {extraButton}
+        </>
+      )}
+    >
+      <Details accessory={accessory} />
+      {look.silent && <Text type="note" tone="muted">{t('control.silentHelp')}</Text>}
+    </Sheet>
+  );
+}

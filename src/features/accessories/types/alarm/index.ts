@@ -1,0 +1,11 @@
+import type { AccessoryType } from '../../common/look';
+import { accents } from '@/components/ui';
+import { AlarmDetails } from './alarm-details';
+import { describeAlarm } from './describe-alarm';
+
+export const alarmType: AccessoryType = {
+  describe: describeAlarm,
+  emblem: { glyph: 'shield-home-outline', accent: accents.red },
+  Details: AlarmDetails,
+  samples: [{ alarmState: 'away' }, { alarmState: 'disarmed' }],
+};

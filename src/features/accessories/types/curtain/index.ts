@@ -1,0 +1,12 @@
+import type { AccessoryType } from '../../common/look';
+import { accents } from '@/components/ui';
+import { CurtainDetails, QuickStop } from './curtain-details';
+import { describeCurtain, headingOf } from './describe-curtain';
+
+export const curtainType: AccessoryType = {
+  describe: describeCurtain,
+  emblem: { glyph: 'blinds-horizontal', accent: accents.blue },
+  Details: CurtainDetails,
+  quick: { applies: accessory => accessory.limits.hold?.writable === true && headingOf(accessory) !== undefined, Controls: QuickStop },
+  samples: [{ position: 100 }, { position: 0 }],
+};

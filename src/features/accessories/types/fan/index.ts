@@ -1,0 +1,12 @@
+import type { AccessoryType } from '../../common/look';
+import { accents } from '@/components/ui';
+import { powerLook } from '../../common/power-look';
+import { FanDetails } from './fan-details';
+import { speedPercent } from './speed';
+
+export const fanType: AccessoryType = {
+  describe: (accessory, wording) => powerLook(accessory, wording, { accent: accents.green, on: 'fan', off: 'fan', level: speedPercent(accessory) }),
+  emblem: { glyph: 'fan', accent: accents.green },
+  Details: FanDetails,
+  samples: [{ on: true }, { on: false }],
+};

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import type { Widget } from '@/types/layout';
+import { memo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { AccessoryTile } from '@/features/accessories/accessory-tile';
+import { TileFrame } from '@/features/accessories/common/tile-frame';
+import { useWording } from '@/lib/i18n';
+import { useLiveAccessory } from '@/stores/live/live-store';
+import { customizeWidget, widgetName } from '../widget-actions';
+import { plainKinds } from '../widget-kinds';
+import { RemovedTile } from './removed-tile';
+
+type Props = { widget: Widget };
+
+function Content({ widget }: Props): ReactNode {
+  const { t } = useWording();
+  const accessory = useLiveAccessory(widget.accessoryId);
+  const onCustomize = (): void => customizeWidget(widget);
+
+  if (widget.kind !== 'accessory') {
+    const { Tile } = plainKinds[widget.kind];
+    return <Tile widget={widget} testID={`widget:${widget.kind}`} customize={{ label: t('editor.title'), onPress: onCustomize }} />;
+  }
+  const testID = `tile:${widget.accessoryId}`;
+  return accessory
+    ? <AccessoryTile accessory={accessory} name={widget.customName || accessory.name} iconKey={widget.iconKey} testID={testID} onCustomize={onCustomize} />
+    : <RemovedTile widget={widget} testID={testID} />;
+}
+
+function BrokenTile({ widget, retry }: Props & { retry: () => void }): ReactNode {
+  const wording = useWording();
+  return (
+    <TileFrame surface="dormant" onPress={retry}>
+      <Text type="name" tone="muted">{widgetName(widget, wording)}</Text>
+      <Text type="small" tone="muted">{wording.t('dashboard.brokenTile')}</Text>
+    </TileFrame>
+  );
+}
+
+/** A fault in one tile costs only that tile. */
+export const WidgetTile = memo(({ widget, width }: Props & { width: number }): ReactNode => (
+  <View style={{ width }}>
+    <ErrorBoundary resetKeys={[widget]} fallbackRender={({ resetErrorBoundary }) => <BrokenTile widget={widget} retry={resetErrorBoundary} />}>
+      <Content widget={widget} />
+    </ErrorBoundary>
+  </View>
+));

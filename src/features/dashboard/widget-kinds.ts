@@ -1,0 +1,37 @@
+import type { ComponentType } from 'react';
+import type { Section } from '@/features/accessories/accessory-types';
+import type { PlainTileProps } from '@/features/accessories/common/plain-tile';
+import type { GlyphName } from '@/lib/icons/glyphs';
+import type { PlainWidgetKind, Widget } from '@/types/layout';
+import { accessoryTypes } from '@/features/accessories/accessory-types';
+import { ClockTile } from '@/features/info/clock-tile';
+import { DateTile } from '@/features/info/date-tile';
+import { RainTile } from '@/features/info/rain-tile';
+import { WeatherTile } from '@/features/info/weather-tile';
+import { ScenesTile } from '@/features/scenes/scenes-tile';
+
+export type Filter = 'overview' | Section;
+
+type PlainKind = { Tile: ComponentType<PlainTileProps>; glyph: GlyphName; section: Section; wide?: boolean; repeats?: boolean };
+
+/** The widgets that stand for no accessory. */
+export const plainKinds: Record<PlainWidgetKind, PlainKind> = {
+  weather: { Tile: WeatherTile, glyph: 'weather-partly-cloudy', section: 'info' },
+  rain: { Tile: RainTile, glyph: 'weather-rainy', section: 'info', wide: true },
+  clock: { Tile: ClockTile, glyph: 'clock-outline', section: 'info', wide: true, repeats: true },
+  date: { Tile: DateTile, glyph: 'calendar-blank-outline', section: 'info' },
+  scenes: { Tile: ScenesTile, glyph: 'creation', section: 'scenes', wide: true, repeats: true },
+};
+
+// A widget's last-known category is its accessory's present one, and outlasts the accessory.
+const typeOf = ({ lastKnown }: Widget) => lastKnown?.category && accessoryTypes[lastKnown.category];
+
+export function isUnder(filter: Filter, widget: Widget): boolean {
+  if (filter === 'overview')
+    return widget.pinned;
+  return filter === (widget.kind === 'accessory' ? typeOf(widget)?.section ?? 'info' : plainKinds[widget.kind].section);
+}
+
+export function isWide(widget: Widget): boolean {
+  return widget.kind === 'accessory' ? typeOf(widget)?.WideTile !== undefined : plainKinds[widget.kind].wide === true && widget.clockStyle !== 'analogue';
+}

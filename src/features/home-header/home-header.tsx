@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { DiscButton, PageHeader } from '@/components/ui';
+import { useWording } from '@/lib/i18n';
+import { useNavigator } from '@/lib/navigation';
+import { useConnection } from '@/stores/connection-store';
+import { gateway } from '@/stores/gateway';
+import { StorageNotices } from './storage-notices';
+
+/** The top of the dashboard and of the phone's home: the home's name, the screen's buttons, and Settings. */
+export function HomeHeader({ children }: { children?: ReactNode }): ReactNode {
+  const { t } = useWording();
+  const navigator = useNavigator();
+  const name = useConnection(({ home }) => home?.name ?? '');
+  return (
+    <>
+      <PageHeader title={name} badge={gateway().isDemo ? t('common.demo') : undefined}>
+        {children}
+        <DiscButton kind="raised" glyph="cog-outline" label={t('settings.title')} onPress={() => navigator.navigate('Settings')} />
+      </PageHeader>
+      <StorageNotices />
+    </>
+  );
+}

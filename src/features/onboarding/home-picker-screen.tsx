@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { accents, Glyph, Page, PageHeader, PageScroll, Row, RowGroup } from '@/components/ui';
+import { joined } from '@/features/accessories/common/look';
+import { useWording } from '@/lib/i18n';
+import { chooseHome, useConnection } from '@/stores/connection-store';
+import { gateway } from '@/stores/gateway';
+
+export function HomePickerScreen({ onBack }: { onBack?: () => void }): ReactNode {
+  const { t } = useWording();
+  const { homes, home: active } = useConnection();
+  return (
+    <Page>
+      <PageHeader title={t('homes.title')} onBack={onBack} />
+      <PageScroll>
+        <RowGroup>
+          {homes.map(({ homeId, name, isPrimary }) => (
+            <Row
+              key={homeId}
+              aria-label={name}
+              title={name}
+              detail={joined(isPrimary && t('homes.primary'), gateway().isDemo && t('common.demo'))}
+              icon={{ glyph: 'home-variant', accent: isPrimary ? accents.lime : accents.blue }}
+              accessory={<Glyph name={homeId === active?.homeId ? 'check' : 'chevron-right'} tone="muted" />}
+              onPress={() => void chooseHome(homeId)}
+            />
+          ))}
+        </RowGroup>
+      </PageScroll>
+    </Page>
+  );
+}

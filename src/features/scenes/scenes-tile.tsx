@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import type { PlainTileProps } from '@/features/accessories/common/plain-tile';
+import type { Scene } from '@/types/home';
+import { Pressable, View } from 'react-native';
+import { Glyph, Text } from '@/components/ui';
+import { glyphFor, joined } from '@/features/accessories/common/look';
+import { TileCaption } from '@/features/accessories/common/tile-caption';
+import { TileFrame } from '@/features/accessories/common/tile-frame';
+import { useTileMode } from '@/features/accessories/common/tile-mode';
+import { useWording } from '@/lib/i18n';
+import { useConnection } from '@/stores/connection-store';
+import { sceneGlyph, useSceneRun } from './use-scene-run';
+
+const card = 'min-h-22 flex-1 items-center justify-center gap-1 rounded-lg p-1';
+
+function SceneButton({ scene, onHold }: { scene: Scene; onHold?: () => void }): ReactNode {
+  const { run, failed, status, glyph } = useSceneRun(scene);
+  const tone = failed ? 'danger' : 'good';
+  return (
+    <Pressable role="button" aria-label={joined(scene.name, status)} disabled={useTileMode() !== 'live'} onPress={run} onLongPress={onHold} className={`${card} bg-mint select-none active:opacity-60`}>
+      <Glyph name={glyph ?? sceneGlyph(scene.name)} size={28} tone={tone} />
+      <Text type="smallStrong" tone={tone} numberOfLines={status ? 1 : 2} className="text-center">{scene.name}</Text>
+      {status ? <Text aria-live="polite" type="caption" tone={tone}>{status}</Text> : null}
+    </Pressable>
+  );
+}
+
+export function ScenesTile({ widget: { customName, iconKey, sceneIds }, testID, customize }: PlainTileProps): ReactNode {
+  const { t } = useWording();
+  const scenes = useConnection(connection => connection.scenes);
+  const name = customName || t('widget.scenes');
+  const empty = sceneIds.length === 0;
+
+  const buttons = sceneIds.map((id) => {
+    const scene = scenes.find(candidate => candidate.id === id);
+    return scene
+      ? <SceneButton key={id} scene={scene} onHold={customize?.onPress} />
+      : <View key={id} className={`${card} border border-dashed border-outline`}><Text type="small" tone="muted">{t('state.removed')}</Text></View>;
+  });
+
+  return (
+    <TileFrame
+      testID={testID}
+      label={empty ? joined(name, t('scenes.choose')) : name}
+      onPress={empty ? customize?.onPress : undefined}
+      hold={customize}
+      buttons={!empty && <View className="-mt-1 grow-999 flex-row gap-2 px-3 pb-3">{buttons}</View>}
+    >
+      <TileCaption name={name} glyph={iconKey ? glyphFor(iconKey, true, 'creation') : undefined} tone="ink" />
+      {empty && <View className={`${card} mt-1 bg-mint`}><Text type="name" tone="good">{t('scenes.choose')}</Text></View>}
+    </TileFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import type { PhoneEntry } from '../phone-entries';
+import type { EntryRowProps } from './row-mode';
+import type { Titled } from '@/features/accessories/by-room';
+import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { Heading, Row, usePageMetrics } from '@/components/ui';
+import { useWording } from '@/lib/i18n';
+import { entryKey } from '../phone-entries';
+import { AccessoryRow } from './accessory-row';
+import { GroupRow } from './group-row';
+import { SceneRow } from './scene-row';
+
+const rowsByType = { accessory: AccessoryRow, group: GroupRow, scene: SceneRow };
+
+type Line = { entry: PhoneEntry; heading?: string; last: boolean };
+
+const EntryLine = memo(({ heading, last, ...props }: Line & EntryRowProps): ReactNode => {
+  const { t } = useWording();
+  const { entry } = props;
+  const EntryRow = rowsByType[entry.targetType];
+  return (
+    <>
+      {heading ? <Heading>{heading}</Heading> : null}
+      <View className={`bg-tile ${heading ? 'rounded-t-2xl' : ''} ${last ? 'rounded-b-2xl' : ''}`}>
+        <ErrorBoundary resetKeys={[entry]} fallback={<Row title={entry.title} detail={t('state.unknown')} />}>
+          <EntryRow {...props} />
+        </ErrorBoundary>
+      </View>
+    </>
+  );
+});
+
+/** Only the rows in sight are drawn, and so only their accessories are kept up to date. */
+export function EntryList({ lists, mode, showRoom }: Omit<EntryRowProps, 'entry'> & { lists: Titled<PhoneEntry>[] }): ReactNode {
+  const { bottom } = usePageMetrics();
+  const lines = lists.flatMap(({ title, entries }) => entries.map((entry, index): Line => ({ entry, heading: index === 0 ? title : undefined, last: index === entries.length - 1 })));
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={({ entry }) => entryKey(entry)}
+      getItemType={({ entry }) => entry.targetType}
+      renderItem={({ item }) => <EntryLine {...item} mode={mode} showRoom={showRoom} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom: bottom }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { Look } from '@/features/accessories/common/look';
+import type { Wording } from '@/lib/i18n';
+import type { Gesture } from '@/stores/live/commands';
+import type { LiveAccessory, Values } from '@/types/accessory';
+import type { LightGroup } from '@/types/layout';
+import { useShallow } from 'zustand/react/shallow';
+import { accents } from '@/components/ui';
+import { glyphFor, joined } from '@/features/accessories/common/look';
+import { powerLook } from '@/features/accessories/common/power-look';
+import { isSilent } from '@/features/accessories/look-of';
+import { sendCommand } from '@/stores/live/commands';
+import { useLiveAccessories } from '@/stores/live/live-store';
+
+/** The members that the home has now. The stored ones stay, in case they return. */
+export function useMembers(group: LightGroup | undefined): LiveAccessory[] {
+  return useLiveAccessories(useShallow(accessories => group?.memberIds.flatMap(id => accessories[id] ?? []) ?? []));
+}
+
+export const litMembers = (members: LiveAccessory[]): LiveAccessory[] => members.filter(member => !isSilent(member) && member.characteristics.on);
+
+/** A group is on if any member that responds is on. */
+export function describeGroup(members: LiveAccessory[], wording: Wording, iconKey?: string): Look {
+  const { t } = wording;
+  const silentCount = members.filter(isSilent).length;
+  const on = litMembers(members).length > 0;
+  const known = on || members.some(member => !isSilent(member) && member.characteristics.on === false);
+  const look = powerLook(
+    { characteristics: { on: known ? on : undefined }, limits: { on: members.find(member => member.limits.on?.writable)?.limits.on } },
+    wording,
+    { accent: accents.amber, on: glyphFor(iconKey, true, 'lightbulb-group'), off: glyphFor(iconKey, false, 'lightbulb-group-outline') },
+  );
+  return { ...look, spoken: undefined, status: joined(look.status, silentCount > 0 && t('group.silent', { total: silentCount })) };
+}
+
+/** Each member gets its own command, so one that fails reverts alone. */
+export function commandAll(members: LiveAccessory[], changes: Values, gesture?: Gesture): void {
+  members.forEach(({ id }) => sendCommand(id, changes, gesture));
+}

@@ -54,6 +54,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // An app built with Xcode 27 stops at launch without UIKit's scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: Object.keys(usageTexts) }],
     // The plugin adds a text for each of these unless it is told not to.
     ['expo-location', {

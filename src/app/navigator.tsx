@@ -1,0 +1,40 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { Routes } from '@/lib/navigation';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DashboardScreen } from '@/features/dashboard/dashboard-screen';
+import { HomePickerScreen } from '@/features/onboarding/home-picker-screen';
+import { BrowseScreen } from '@/features/phone/browse-screen';
+import { PhoneHomeScreen } from '@/features/phone/phone-home-screen';
+import { SearchScreen } from '@/features/phone/search-screen';
+import { SettingsScreen } from '@/features/settings/settings-screen';
+import { isTablet } from '@/lib/form-factor';
+import { Surface } from './surface';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+// The picker's URL leads home, since the navigator starts afresh with each home that is chosen.
+const linking: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: { initialRouteName: 'Home', screens: { Home: '', Settings: 'settings', Browse: 'browse', Add: 'add', Search: 'search' } },
+};
+
+export function Navigator(): ReactNode {
+  return (
+    <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <Surface>{children}</Surface>}>
+        <Stack.Screen name="Home" component={isTablet ? DashboardScreen : PhoneHomeScreen} />
+        <Stack.Screen name="Settings">{() => <SettingsScreen />}</Stack.Screen>
+        <Stack.Screen name="Homes">{({ navigation }) => <HomePickerScreen onBack={navigation.goBack} />}</Stack.Screen>
+        {!isTablet && (
+          <>
+            <Stack.Screen name="Browse">{() => <BrowseScreen />}</Stack.Screen>
+            <Stack.Screen name="Add">{() => <BrowseScreen adding />}</Stack.Screen>
+            <Stack.Screen name="Search" component={SearchScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

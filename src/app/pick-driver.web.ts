@@ -1,0 +1,1 @@
+export { startStandIn as pickDriver } from '@/lib/home/stand-in/start-stand-in';

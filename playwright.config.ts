@@ -21,5 +21,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH },
   },
-  webServer: { command: `npx sirv dist --single --quiet --host 127.0.0.1 --port ${port}`, port, env: { HOST: '127.0.0.1', PORT: String(port) } },
+  webServer: { command: `npx sirv dist --single --quiet --etag --host 127.0.0.1 --port ${port}`, port, env: { HOST: '127.0.0.1', PORT: String(port) } },
 });

@@ -71,3 +71,8 @@
     }
   }
 }
+
+/* A browser scrolls even a hidden overflow to reach a focused field, which would leave a sheet askew. */
+#root div:has([role='dialog']) {
+  overflow: clip !important;
+}

@@ -1,6 +1,6 @@
 import { warmUpSheets } from '@/components/ui';
 import { presentConfirmations } from '@/features/accessories/common/present-confirmations';
-import { loadIconLibrary } from '@/features/widget-editor/icon-library-store';
+import { loadIconLibrary } from '@/features/widget-editor/icon-library';
 import { createHomeGateway } from '@/lib/home/home-gateway';
 import { localWeatherSource } from '@/lib/weather/weather-source';
 import { startConnection } from '@/stores/connection-store';
@@ -18,6 +18,6 @@ export function start(): boolean {
 
   // Kept off the way to the first tiles, yet ready before the first long-press.
   setTimeout(warmUpSheets, 800);
-  setTimeout(() => void loadIconLibrary(), 1200);
+  setTimeout(loadIconLibrary, 1200);
   return true;
 }

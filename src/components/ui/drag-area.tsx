@@ -8,7 +8,7 @@ type Props = {
   onPoint: (point: Point, done: boolean) => void;
   /** The system took the touch away. */
   onCancel: () => void;
-  /** Leaves vertical drags to the scroll view around it. */
+  /** A vertical drag, as for scrolling, changes nothing. */
   horizontal?: boolean;
   children: ReactElement;
 };
@@ -26,7 +26,7 @@ export function DragArea({ onPoint, onCancel, horizontal, children }: Props): Re
     .onEnd((point, released) => released && onPoint(point, true));
 
   return (
-    <GestureDetector touchAction={horizontal ? 'pan-y' : 'none'} gesture={Gesture.Race(horizontal ? pan.activeOffsetX([-4, 4]).failOffsetY([-16, 16]) : pan.minDistance(2), tap)}>
+    <GestureDetector gesture={Gesture.Race(horizontal ? pan.activeOffsetX([-4, 4]).failOffsetY([-16, 16]) : pan.minDistance(2), tap)}>
       {children}
     </GestureDetector>
   );

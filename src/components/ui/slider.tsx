@@ -10,6 +10,9 @@ import { Text } from './text';
 
 const THUMB = 48;
 
+/** A finger reaches the ends without leaving the track. */
+const END_ZONE = 8;
+
 type Props = {
   label: string;
   value: number | undefined;
@@ -31,7 +34,7 @@ export function Slider({ label, value, grid, describe, colours, onMove, onCommit
   const text = shown === undefined ? '—' : describe(shown);
 
   function onPoint({ x }: Point, done: boolean): void {
-    const next = snap(min + x / (width || 1) * (max - min), grid);
+    const next = x <= END_ZONE ? min : x >= width - END_ZONE ? max : snap(min + x / width * (max - min), grid);
     setHeld(done ? undefined : next);
     if (done)
       onCommit(next, held !== undefined);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StackedSheet } from './sheet-store';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,9 +20,6 @@ const MAX_HEIGHT = 800;
 const SETTLE_MS = 400;
 
 const motion = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
-
-// A browser scrolls a hidden overflow to reach a focused field, which would leave the sheet askew.
-const clipped = Platform.select<object>({ web: { overflow: 'clip' } });
 
 // The library's own grabber and background announce themselves as sliders.
 function Grabber(): ReactNode {
@@ -69,7 +66,6 @@ export function SheetPanel({ sheet, leaving }: { sheet: StackedSheet; leaving: b
         backgroundComponent={Surface}
         handleComponent={Grabber}
         bottomInset={keyboard}
-        containerStyle={clipped}
         enableContentPanningGesture={false}
         enableOverDrag={false}
         enablePanDownToClose={!guarded}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { DrawingProps } from './drawings';
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { lazy, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
@@ -8,6 +7,7 @@ const SkiaDrawing = lazy(async () => {
   // Without WebGL, Skia throws where no error boundary can catch it.
   if (!document.createElement('canvas').getContext('webgl2'))
     throw new Error('Skia needs WebGL');
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: file => `/${file}` });
   return import('./drawings');
 });

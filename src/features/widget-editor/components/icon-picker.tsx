@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { IconLibrary } from '../icon-library-store';
+import type { IconLibrary } from '../icon-library';
 import type { IconSubject } from '@/lib/icons/suggest';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, SearchField, Text, useGrowingCount } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { loadIconLibrary, useIconLibrary } from '../icon-library-store';
+import { useIconLibrary } from '../icon-library';
 import { IconGrid } from './icon-grid';
 
 const SUGGESTIONS = 8;
@@ -48,10 +48,9 @@ function Results({ library, query, value, onChange, onClear }: Omit<ListProps, '
 
 export function IconPicker({ hints, value, onChange }: Props): ReactNode {
   const { t } = useWording();
-  const { library } = useIconLibrary();
+  const library = useIconLibrary();
   const [query, setQuery] = useState('');
   const searching = query.trim() !== '';
-  useEffect(() => void loadIconLibrary(), []);
 
   return (
     <View className="flex-1 gap-1">

@@ -3,6 +3,8 @@ const untranspiled = [
   '@react-native.*',
   'expo.*',
   '@expo.*',
+  '@react-navigation/.*',
+  'standard-navigation',
   'uniwind',
   'p-queue',
   'p-timeout',

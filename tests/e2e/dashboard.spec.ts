@@ -52,9 +52,9 @@ test('acceptance 4: Overview shows the pinned widget, and its category shows bot
   await app.choose('switch', 'Pin to Overview');
   await app.finish('Save');
   await app.choose('tab', 'Overview');
-  expect(await app.order()).toEqual(['1.10']);
+  await expect.poll(app.order).toEqual(['1.10']);
   await app.choose('tab', 'Lights');
-  expect(await app.order()).toEqual(['1.10', '2.10']);
+  await expect.poll(app.order).toEqual(['1.10', '2.10']);
   await app.choose('tab', 'Climate');
   await expect(app.text('Nothing under Climate yet')).toBeVisible();
 
@@ -90,7 +90,7 @@ test('a mouse drag under a chip permutes only the visible slots', async ({ app }
   await pause(600);
   await app.tap('Done');
   await app.choose('tab', 'Overview');
-  expect(await app.order()).toEqual(['3.10', '2.10', '1.10', '4.10']);
+  await expect.poll(app.order).toEqual(['3.10', '2.10', '1.10', '4.10']);
   expect(await app.written()).toEqual([]);
 });
 
@@ -104,7 +104,7 @@ test('edit mode customizes, and removes with an Undo that restores the place', a
   await expect(app.tile('2.10')).toHaveCount(0);
   await app.tap('Undo');
   await app.tap('Done');
-  expect(await app.order()).toEqual(['1.10', '2.10', '3.10', '4.10']);
+  await expect.poll(app.order).toEqual(['1.10', '2.10', '3.10', '4.10']);
   await app.shows('2.10', 'Bee');
 });
 

@@ -66,7 +66,9 @@ test('each demo home covers every chip of accessories', async ({ app }) => {
     await expect(app.text('Demo')).toBeVisible();
     await app.add();
     for (const chip of ['Lights', 'Climate', 'Curtains', 'Cameras', 'Switches', 'Security']) {
+      const before = await app.order();
       await app.choose('tab', chip);
+      await expect.poll(app.order, `${home}, ${chip}`).not.toEqual(before);
       expect(await app.order(), `${home}, ${chip}`).not.toEqual([]);
     }
     await app.tap('Settings');

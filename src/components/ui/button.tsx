@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 import type { Tone } from './tones';
 import type { GlyphName } from '@/lib/icons/glyphs';
-import { Pressable } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { Glyph } from './glyph';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 const surface = tv({
   base: 'flex-row items-center justify-center gap-2 rounded-full active:opacity-60',
@@ -22,18 +22,18 @@ type Props = Omit<PressableProps, 'children' | 'disabled'> & { label: string; ki
 
 export function Button({ label, glyph, kind = 'secondary', tight = kind === 'link', disabled, className, ...props }: Props & { glyph?: GlyphName; tight?: boolean }): ReactNode {
   return (
-    <Pressable role="button" disabled={disabled} className={surface({ kind, shape: tight ? 'tight' : 'pill', disabled, className })} {...props}>
+    <Touchable role="button" disabled={disabled} className={surface({ kind, shape: tight ? 'tight' : 'pill', disabled, className })} {...props}>
       {glyph && <Glyph name={glyph} size={20} tone={toneOf[kind]} />}
       <Text type="name" tone={toneOf[kind]} className="shrink text-center">{label}</Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
 /** A round button whose label is only spoken. */
 export function DiscButton({ label, glyph, kind = 'secondary', big, disabled, className, ...props }: Props & { glyph: GlyphName; big?: boolean }): ReactNode {
   return (
-    <Pressable role="button" aria-label={label} disabled={disabled} className={surface({ kind, shape: big ? 'bigDisc' : 'disc', disabled, className })} {...props}>
+    <Touchable role="button" aria-label={label} disabled={disabled} className={surface({ kind, shape: big ? 'bigDisc' : 'disc', disabled, className })} {...props}>
       <Glyph name={glyph} size={big ? 32 : 22} tone={kind === 'link' ? 'ink' : toneOf[kind]} />
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 type Props = { label: string; role: 'tab' | 'checkbox'; selected: boolean; disabled?: boolean; onPress: () => void };
 
@@ -8,10 +9,10 @@ export function Chip({ label, role, selected, disabled, onPress }: Props): React
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
   const resting = role === 'tab' ? 'bg-tile' : 'bg-well';
   return (
-    <Pressable role={role} {...state} disabled={disabled} onPress={onPress} className={`min-h-11 max-w-full justify-center active:opacity-60 ${disabled ? 'opacity-40' : ''}`}>
+    <Touchable role={role} {...state} disabled={disabled} onPress={onPress} className={`min-h-11 max-w-full justify-center active:opacity-60 ${disabled ? 'opacity-40' : ''}`}>
       <View className={`min-h-9.5 justify-center rounded-full px-4 ${selected ? 'bg-ink' : resting}`}>
         <Text type={selected ? 'name' : 'label'} tone={selected ? 'onInk' : 'muted'} numberOfLines={1}>{label}</Text>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

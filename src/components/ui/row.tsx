@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 import type { IconSquareProps } from './icon-square';
 import type { Tone } from './tones';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconSquare } from './icon-square';
 import { CheckMark, SwitchMark } from './marks';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 export type RowProps = Omit<PressableProps, 'children' | 'role'> & {
   title: string;
@@ -23,7 +24,7 @@ export type RowProps = Omit<PressableProps, 'children' | 'role'> & {
 
 export function Row({ title, icon, detail, detailTone = 'muted', role = 'button', checked = false, accessory, trailing, testID, ...props }: RowProps): ReactNode {
   const Mark = role === 'switch' ? SwitchMark : CheckMark;
-  const Area = props.onPress ? Pressable : View;
+  const Area = props.onPress ? Touchable : View;
   const touch = props.onPress && { role, 'aria-checked': role === 'button' ? undefined : checked, ...props };
   return (
     <View testID={testID} className="flex-row items-center">

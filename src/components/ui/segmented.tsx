@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { GlyphName } from '@/lib/icons/glyphs';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Glyph } from './glyph';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 export type Segment<T> = { value: T; label: string; glyph?: GlyphName };
 
@@ -23,7 +24,7 @@ export function Segmented<T extends string>({ label, segments, value, onChange, 
         const selected = segment.value === value;
         const tone = selected ? 'onInk' : 'muted';
         return (
-          <Pressable
+          <Touchable
             key={segment.value}
             {...commands ? { 'role': 'button', 'aria-current': selected, 'accessibilityState': { selected } } : { 'role': 'radio', 'aria-checked': selected }}
             onPress={() => onChange(segment.value)}
@@ -31,7 +32,7 @@ export function Segmented<T extends string>({ label, segments, value, onChange, 
           >
             {segment.glyph && <Glyph name={segment.glyph} tone={tone} />}
             <Text type={segment.glyph ? 'smallStrong' : 'name'} tone={tone} className="text-center">{segment.label}</Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

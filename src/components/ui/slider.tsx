@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { Point } from './drag-area';
+import type { Point } from './deferred/drag-area';
 import type { Grid } from '@/lib/home/limits';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { clamp, snap } from '@/lib/home/limits';
-import { DragArea } from './drag-area';
+import { DragSurface } from './drag-surface';
 import { gradient } from './gradient';
 import { Text } from './text';
 
@@ -55,7 +55,7 @@ export function Slider({ label, value, grid, describe, colours, onMove, onCommit
         <Text type="label" tone="muted">{label}</Text>
         <Text type="name">{text}</Text>
       </View>
-      <DragArea horizontal onPoint={onPoint} onCancel={() => setHeld(undefined)}>
+      <DragSurface horizontal onPoint={onPoint} onCancel={() => setHeld(undefined)}>
         <View
           accessible
           focusable
@@ -79,7 +79,7 @@ export function Slider({ label, value, grid, describe, colours, onMove, onCommit
             <View className="size-10 rounded-full bg-white shadow-md" />
           </View>
         </View>
-      </DragArea>
+      </DragSurface>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Toast } from './toast';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 function ToastPill({ message: { message, action } }: { message: Toast }): ReactNode {
   const { bottom } = useSafeAreaInsets();
@@ -17,9 +18,9 @@ function ToastPill({ message: { message, action } }: { message: Toast }): ReactN
       <View role="alert" pointerEvents="box-none" className="min-h-12 max-w-full flex-row items-center gap-3 rounded-3xl bg-ink px-5 shadow-lg">
         <Text type="label" tone="onInk" className="pointer-events-none shrink py-3">{message}</Text>
         {action && (
-          <Pressable role="button" onPress={act} className="min-h-11 min-w-11 justify-center active:opacity-60">
+          <Touchable role="button" onPress={act} className="min-h-11 min-w-11 justify-center active:opacity-60">
             <Text type="name" tone="onInk" className="underline">{action.label}</Text>
-          </Pressable>
+          </Touchable>
         )}
       </View>
     </View>

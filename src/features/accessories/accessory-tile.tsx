@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TileProps } from './common/look';
-import { Pressable, View } from 'react-native';
-import { Glyph, IconSquare, openSheet, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Glyph, IconSquare, openSheet, Text, Touchable } from '@/components/ui';
 import { tick } from '@/lib/haptics';
 import { useWording } from '@/lib/i18n';
 import { sendCommand } from '@/stores/live/commands';
@@ -14,9 +14,9 @@ import { lookOf, spokenLabel } from './look-of';
 function DetailsButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
   const { t } = useWording();
   return (
-    <Pressable role="button" aria-label={t('action.details', { name })} onPress={onPress} className="absolute right-0 bottom-0 size-11 items-center justify-center active:opacity-60 web:-outline-offset-2">
+    <Touchable role="button" aria-label={t('action.details', { name })} onPress={onPress} className="absolute right-0 bottom-0 size-11 items-center justify-center active:opacity-60 web:-outline-offset-2">
       <Glyph name="chevron-up" size={20} tone="muted" />
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Filter } from './widget-kinds';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button, DiscButton, Message, openSheet, Page, PageScroll } from '@/components/ui';
 import { HomeHeader } from '@/features/home-header/home-header';
 import { WeatherUpdates } from '@/features/info/weather-updates';
@@ -16,7 +16,9 @@ import { isUnder } from './widget-kinds';
 export function DashboardScreen(): ReactNode {
   const { t } = useWording();
   const widgets = useWidgets();
-  const [filter, setFilter] = useState<Filter>('overview');
+  const [chip, setChip] = useState<Filter>('overview');
+  // The chip answers the tap at once, and the grid follows.
+  const filter = useDeferredValue(chip);
   const [arranging, setArranging] = useState(false);
   const visible = widgets.filter(widget => isUnder(filter, widget));
   useWatch(widgets.flatMap(widget => widget.accessoryId ?? []));
@@ -24,7 +26,7 @@ export function DashboardScreen(): ReactNode {
   // New widgets are pinned, so Overview is where all of them can be seen.
   function showNewWidgets(): void {
     if (!useWidgets.getState().every(widget => widgets.includes(widget) || isUnder(filter, widget)))
-      setFilter('overview');
+      setChip('overview');
   }
 
   const add = { label: t('add.title'), onPress: () => openSheet(<AddSheet onAdded={showNewWidgets} />) };
@@ -38,7 +40,7 @@ export function DashboardScreen(): ReactNode {
           ? <Button tight kind="primary" label={t('common.done')} onPress={() => setArranging(false)} className="min-w-20" />
           : <DiscButton kind="raised" glyph="pencil-outline" label={t('common.edit')} onPress={() => setArranging(true)} />}
       </HomeHeader>
-      <FilterChips value={filter} onChange={setFilter} />
+      <FilterChips value={chip} onChange={setChip} />
       {visible.length === 0 && (
         <PageScroll>
           <Message glyph={emptiness === 'overview' ? 'pin-outline' : 'view-grid-plus-outline'} title={t(`dashboard.empty.${emptiness}.title`, { section: t(`section.${filter}`) })} text={t(`dashboard.empty.${emptiness}.text`)} action={add} />

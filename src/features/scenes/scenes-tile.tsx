@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { PlainTileProps } from '@/features/accessories/common/plain-tile';
 import type { Scene } from '@/types/home';
-import { Pressable, View } from 'react-native';
-import { Glyph, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Glyph, Text, Touchable } from '@/components/ui';
 import { glyphFor, joined } from '@/features/accessories/common/look';
 import { TileCaption } from '@/features/accessories/common/tile-caption';
 import { TileFrame } from '@/features/accessories/common/tile-frame';
@@ -17,11 +17,11 @@ function SceneButton({ scene, onHold }: { scene: Scene; onHold?: () => void }): 
   const { run, failed, status, glyph } = useSceneRun(scene);
   const tone = failed ? 'danger' : 'good';
   return (
-    <Pressable role="button" aria-label={joined(scene.name, status)} disabled={useTileMode() !== 'live'} onPress={run} onLongPress={onHold} className={`${card} bg-mint select-none active:opacity-60`}>
+    <Touchable role="button" aria-label={joined(scene.name, status)} disabled={useTileMode() !== 'live'} onPress={run} onLongPress={onHold} className={`${card} bg-mint select-none active:opacity-60`}>
       <Glyph name={glyph ?? sceneGlyph(scene.name)} size={28} tone={tone} />
       <Text type="smallStrong" tone={tone} numberOfLines={status ? 1 : 2} className="text-center">{scene.name}</Text>
       {status ? <Text aria-live="polite" type="caption" tone={tone}>{status}</Text> : null}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { IconSubject } from '@/lib/icons/suggest';
 import type { Widget } from '@/types/layout';
 import { useState } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, closeSheet, Sheet, SwitchMark, Text, useSheetRoom } from '@/components/ui';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Button, closeSheet, Sheet, SwitchMark, Text, Touchable, useSheetRoom } from '@/components/ui';
 import { TileModeContext } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
 import { cleanName, MAX_NAME_LENGTH, nameLength } from '@/lib/text/name';
@@ -61,10 +61,10 @@ export function EditorSheet({ initial, ownName, inHomeApp, subject, room = '', r
       footer={(
         <>
           {draft.pinned !== undefined && (
-            <Pressable role="switch" aria-checked={draft.pinned} onPress={() => change({ pinned: !draft.pinned })} className={`min-h-11 flex-row items-center justify-between gap-3 active:opacity-60 ${sideBySide ? 'mr-3 w-96' : 'w-full'}`}>
+            <Touchable role="switch" aria-checked={draft.pinned} onPress={() => change({ pinned: !draft.pinned })} className={`min-h-11 flex-row items-center justify-between gap-3 active:opacity-60 ${sideBySide ? 'mr-3 w-96' : 'w-full'}`}>
               <Text type="label">{t('editor.pin')}</Text>
               <SwitchMark checked={draft.pinned} />
-            </Pressable>
+            </Touchable>
           )}
           <Button label={t('common.cancel')} onPress={closeSheet} className="flex-1" />
           <Button kind="primary" label={t('common.save')} disabled={!valid} onPress={save} className="flex-1" />

@@ -45,7 +45,7 @@ export async function drag(page: Page, from, to, { holdMs = 0, durationMs = 400,
   await touch(page, 'touchEnd');
 }
 
-/** Drags a slider between two shares of its length. */
+/** Drags a slider between two shares of its length. It rests at the end, as Chromium swallows the tap after a fling. */
 export async function slide(slider: Locator, from: number, to: number, durationMs = 400) {
-  await drag(slider.page(), await pointIn(slider, from), await pointIn(slider, to), { durationMs });
+  await drag(slider.page(), await pointIn(slider, from), await pointIn(slider, to), { durationMs, restMs: 100 });
 }

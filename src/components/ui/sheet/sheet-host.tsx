@@ -3,11 +3,16 @@ import type { StackedSheet } from './sheet-store';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-import { SheetPanel } from './sheet-panel';
+import { useDeferredParts } from '../deferred-parts';
 import { closeAllSheets, SLIDE_MS, useSheetStack } from './sheet-store';
 
 /** One panel serves a run of sheets. After the last, it slides out with its content. */
 type Panel = { run: number; sheet: StackedSheet; leaving: boolean };
+
+function LoadedPanel({ sheet, leaving }: Panel): ReactNode {
+  const parts = useDeferredParts();
+  return parts && <parts.SheetPanel sheet={sheet} leaving={leaving} />;
+}
 
 /** The app's one sheet, over `children`, which screen readers skip while it is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
@@ -31,7 +36,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       <View aria-hidden={top !== undefined} className="flex-1">{children}</View>
       {panel && (
         <ErrorBoundary key={panel.run} fallback={null} onError={closeAllSheets}>
-          <SheetPanel sheet={panel.sheet} leaving={panel.leaving} />
+          <LoadedPanel {...panel} />
         </ErrorBoundary>
       )}
     </>

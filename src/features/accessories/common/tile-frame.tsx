@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import type { Action } from '@/components/ui';
-import { useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { Fade, gradient } from '@/components/ui';
+import { View } from 'react-native';
+import { Touchable, WashedView } from '@/components/ui';
 import { tick } from '@/lib/haptics';
 import { useTileMode } from './tile-mode';
 
 const surfaces = {
-  normal: 'border-tile-edge bg-tile',
-  dormant: 'border-dashed border-outline bg-dormant',
-  loud: 'border-danger bg-tile',
-  picture: 'border-picture bg-picture',
+  normal: 'border-tile-edge',
+  dormant: 'border-dashed border-outline',
+  loud: 'border-danger',
+  picture: 'overflow-hidden border-picture',
 };
 
 type Props = {
@@ -27,14 +26,6 @@ type Props = {
   children: ReactNode;
 };
 
-function Wash({ colour }: { colour: string | undefined }): ReactNode {
-  // The last colour stays while it fades out.
-  const [last, setLast] = useState(colour);
-  if (colour && colour !== last)
-    setLast(colour);
-  return <Fade opacity={colour ? 1 : 0} style={last ? gradient(`linear-gradient(to bottom, ${last}42, ${last}00)`) : undefined} />;
-}
-
 export function TileFrame({ testID, label, surface = 'normal', wash, onPress, hold, buttons, children }: Props): ReactNode {
   const live = useTileMode() === 'live';
   const layout = 'grow justify-between gap-1 p-3 select-none';
@@ -45,24 +36,24 @@ export function TileFrame({ testID, label, surface = 'normal', wash, onPress, ho
   }
 
   return (
-    <View testID={testID} className={`min-h-36 grow overflow-hidden rounded-xl border ${surfaces[surface]}`}>
-      <Wash colour={wash} />
+    <WashedView testID={testID} wash={wash} className={`min-h-36 grow rounded-xl border ${surfaces[surface]}`}>
+      {surface === 'dormant' && <View className="absolute inset-0 rounded-xl bg-dormant" />}
       {live && (onPress || hold)
         ? (
-            <Pressable
+            <Touchable
               role="button"
               aria-label={label}
               accessibilityActions={hold && [{ name: 'hold', label: hold.label }]}
               onAccessibilityAction={onHold}
               onPress={onPress}
               onLongPress={onHold}
-              className={`${layout} active:opacity-60 web:-outline-offset-2`}
+              className={`${layout} rounded-xl active:bg-ink/10 web:-outline-offset-2`}
             >
               {children}
-            </Pressable>
+            </Touchable>
           )
         : <View className={layout}>{children}</View>}
       {buttons}
-    </View>
+    </WashedView>
   );
 }

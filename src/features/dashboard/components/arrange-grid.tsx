@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import type { Filter } from '../widget-kinds';
 import type { Widget } from '@/types/layout';
 import { AccessibilityInfo } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
-import { usePageMetrics } from '@/components/ui';
+import { useDeferredParts, useGrowingCount } from '@/components/ui';
 import { TileModeContext } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
 import { reorderWidgets, useWidgets } from '@/stores/layout/widget-store';
@@ -23,28 +20,18 @@ function moveByOne(filter: Filter, id: string, by: 1 | -1): void {
 
 /** The grid in edit mode. Sortable is slow to mount and slows taps, so the live grid does without it. */
 export function ArrangeGrid({ widgets, filter }: { widgets: Widget[]; filter: Filter }): ReactNode {
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const { widthOf } = useTileWidths();
-  const { bottom } = usePageMetrics();
+  const parts = useDeferredParts();
+  const { widthOf, screenful } = useTileWidths();
+  const count = useGrowingCount(widgets.length, screenful, screenful);
   const onMove = (id: string, by: 1 | -1): void => moveByOne(filter, id, by);
-  return (
-    <GestureHandlerRootView>
-      <Animated.ScrollView ref={scrollRef} showsVerticalScrollIndicator={false} contentContainerStyle={{ paddingBottom: bottom }}>
-        <TileModeContext value="arranging">
-          <Sortable.Flex
-            customHandle
-            gap={TILE_GAP}
-            scrollableRef={scrollRef}
-            activeItemScale={1.04}
-            inactiveItemOpacity={1}
-            itemEntering={null}
-            itemExiting={null}
-            onDragEnd={({ order }) => reorderWidgets(order(widgets).map(widget => widget.id))}
-          >
-            {widgets.map((widget, index) => <ArrangeTile key={widget.id} widget={widget} width={widthOf(widget)} first={index === 0} last={index === widgets.length - 1} onMove={onMove} />)}
-          </Sortable.Flex>
-        </TileModeContext>
-      </Animated.ScrollView>
-    </GestureHandlerRootView>
+  return parts && (
+    <TileModeContext value="arranging">
+      <parts.SortableFlow
+        items={widgets.slice(0, count)}
+        gap={TILE_GAP}
+        renderItem={(widget, index) => <ArrangeTile key={widget.id} Handle={parts.DragHandle} widget={widget} width={widthOf(widget)} first={index === 0} last={index === widgets.length - 1} onMove={onMove} />}
+        onReorder={order => reorderWidgets(order.map(widget => widget.id))}
+      />
+    </TileModeContext>
   );
 }

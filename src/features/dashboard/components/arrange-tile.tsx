@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { Widget } from '@/types/layout';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { DiscButton } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { updateWidget } from '@/stores/layout/widget-store';
@@ -10,10 +9,10 @@ import { useLiveAccessories } from '@/stores/live/live-store';
 import { customizeWidget, removeWithUndo, widgetName } from '../widget-actions';
 import { WidgetTile } from './widget-tile';
 
-type Props = { widget: Widget; width: number; first: boolean; last: boolean; onMove: (id: string, by: 1 | -1) => void };
+type Props = { Handle: ComponentType<{ children: ReactNode }>; widget: Widget; width: number; first: boolean; last: boolean; onMove: (id: string, by: 1 | -1) => void };
 
 /** A tile in edit mode. It is the handle for dragging; the arrows reorder it without a drag. */
-export const ArrangeTile = memo(({ widget, width, first, last, onMove }: Props): ReactNode => {
+export const ArrangeTile = memo(({ Handle, widget, width, first, last, onMove }: Props): ReactNode => {
   const wording = useWording();
   const { t } = wording;
   const { id, pinned, accessoryId } = widget;
@@ -21,9 +20,9 @@ export const ArrangeTile = memo(({ widget, width, first, last, onMove }: Props):
   const name = widgetName(widget, wording);
   return (
     <View className="rounded-xl bg-well">
-      <Sortable.Handle>
+      <Handle>
         <View className="web:cursor-grab"><WidgetTile widget={widget} width={width} /></View>
-      </Sortable.Handle>
+      </Handle>
       <View className="absolute top-2 right-2 flex-row gap-1">
         <DiscButton glyph="arrow-left" label={t('arrange.earlier', { name })} disabled={first} onPress={() => onMove(id, -1)} />
         <DiscButton glyph="arrow-right" label={t('arrange.later', { name })} disabled={last} onPress={() => onMove(id, 1)} />

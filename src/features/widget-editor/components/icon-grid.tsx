@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { CatalogueIcon } from '@/lib/icons/catalogue';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
-import { Glyph, Heading } from '@/components/ui';
+import { View } from 'react-native';
+import { Glyph, Heading, Touchable } from '@/components/ui';
 import { iconForms } from '@/lib/icons/icon-forms';
 
 type CellProps = { icon: CatalogueIcon; selected: boolean; onPick: (key: string) => void };
@@ -10,14 +10,14 @@ type CellProps = { icon: CatalogueIcon; selected: boolean; onPick: (key: string)
 const IconCell = memo(({ icon: { key, label }, selected, onPick }: CellProps): ReactNode => {
   const forms = iconForms(key);
   return forms && (
-    <Pressable role="radio" aria-label={label} aria-checked={selected} onPress={() => onPick(key)} className="h-16 w-1/5 p-1 active:opacity-60 sm:w-1/8">
+    <Touchable role="radio" aria-label={label} aria-checked={selected} onPress={() => onPick(key)} className="h-16 w-1/5 p-1 active:opacity-60 sm:w-1/8">
       <Glyph
         name={forms.padlock ? forms.resting : forms.active}
         size={30}
         tone={selected ? 'good' : 'ink'}
         className={`overflow-hidden rounded-xl border-2 py-2.75 ${selected ? 'border-good bg-mint' : 'border-well bg-well'}`}
       />
-    </Pressable>
+    </Touchable>
   );
 });
 
@@ -26,8 +26,8 @@ type Props = Pick<CellProps, 'onPick'> & { title: string; icons: CatalogueIcon[]
 export function IconGrid({ title, icons, selectedKey, onPick }: Props): ReactNode {
   return (
     <View>
-      <Heading className="pt-2 pb-1">{title}</Heading>
-      <View role="radiogroup" aria-label={title} className="-mx-1 flex-row flex-wrap">
+      <Heading className="px-1 pt-2 pb-1">{title}</Heading>
+      <View role="radiogroup" aria-label={title} className="flex-row flex-wrap">
         {icons.map(icon => <IconCell key={icon.key} icon={icon} selected={icon.key === selectedKey} onPick={onPick} />)}
       </View>
     </View>

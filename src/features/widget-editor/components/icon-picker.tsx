@@ -59,7 +59,7 @@ export function IconPicker({ hints, value, onChange }: Props): ReactNode {
         <Button kind="link" label={t('editor.defaultIcon')} onPress={() => onChange(undefined)} className="max-w-2/5" />
       </View>
       {/* The catalogue stays in place under the results, so a search neither rebuilds it nor loses its scroll position. */}
-      <View className="flex-1">
+      <View className="-mx-1 flex-1">
         <ScrollView aria-hidden={searching} keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
           {library && <Catalogue library={library} hints={hints} value={value} onChange={onChange} />}
         </ScrollView>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { ControlProps } from '../../common/look';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DiscButton, Text, usePageMetrics } from '@/components/ui';
+import { DiscButton, Text, Touchable, usePageMetrics } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { displayName } from '@/stores/layout/customization';
 import { useLiveAccessory } from '@/stores/live/live-store';
@@ -23,7 +23,7 @@ function FullScreen({ accessory }: ControlProps): ReactNode {
   return (
     <Modal aria-label={name} onRequestClose={close} supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}>
       <CameraPicture id={accessory.id} snapshot={snapshot} fit="contain" />
-      <Pressable role="button" aria-label={t('common.dismiss')} onPress={close} className="absolute inset-0" />
+      <Touchable role="button" aria-label={t('common.dismiss')} onPress={close} className="absolute inset-0" />
       <View pointerEvents="box-none" className="flex-1 flex-row items-end justify-between gap-3" style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}>
         <View className="pointer-events-none shrink rounded-2xl bg-picture/80 px-4 py-2">
           <Text type="subtitle" tone="onPicture">{name}</Text>

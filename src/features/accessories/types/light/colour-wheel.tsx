@@ -3,8 +3,8 @@ import type { Point } from '@/components/ui';
 import type { Gesture } from '@/stores/live/commands';
 import { colord } from 'colord';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { DragArea, Drawing, gradient } from '@/components/ui';
+import { Platform, View } from 'react-native';
+import { DragSurface, Drawing, gradient, Touchable } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 
 const SIZE = 184;
@@ -38,7 +38,8 @@ function pointOf({ hue, saturation }: Colour): { left: number; top: number } {
   return { left: RADIUS - THUMB / 2 + reach * Math.cos(hue * Math.PI / 180), top: RADIUS - THUMB / 2 + reach * Math.sin(hue * Math.PI / 180) };
 }
 
-const browserWheel = gradient('radial-gradient(closest-side, #fff, #fff0), conic-gradient(from 90deg, #f00, #ff0, #0f0, #0ff, #00f, #f0f, #f00)');
+// Stands in while a browser loads Skia. React Native has no conic gradients, and needs none.
+const browserWheel = Platform.OS !== 'web' ? undefined : gradient('radial-gradient(closest-side, #fff, #fff0), conic-gradient(from 90deg, #f00, #ff0, #0f0, #0ff, #00f, #f0f, #f00)');
 
 export function ColourWheel({ value, onChange }: { value?: Colour; onChange: (colour: Colour, gesture: Gesture) => void }): ReactNode {
   const { t } = useWording();
@@ -52,15 +53,15 @@ export function ColourWheel({ value, onChange }: { value?: Colour; onChange: (co
 
   return (
     <View className="flex-row flex-wrap items-center justify-evenly gap-4 py-2">
-      <DragArea onPoint={onPoint} onCancel={() => setHeld(undefined)}>
+      <DragSurface onPoint={onPoint} onCancel={() => setHeld(undefined)}>
         <View testID="colour-wheel" accessible role="img" aria-label={t('control.colourWheel')} style={{ width: SIZE, height: SIZE }}>
           <Drawing kind="hues" size={SIZE} fallback={<View className="flex-1 rounded-full" style={browserWheel} />} />
           {shown && <View className="pointer-events-none absolute size-7 rounded-full border-3 border-white shadow-md" style={{ ...pointOf(shown), backgroundColor: paint(shown) }} />}
         </View>
-      </DragArea>
+      </DragSurface>
       <View className="w-39 flex-row flex-wrap gap-3">
         {(Object.keys(swatches) as (keyof typeof swatches)[]).map(name => (
-          <Pressable
+          <Touchable
             key={name}
             role="button"
             aria-label={t(`colour.${name}`)}

@@ -3,7 +3,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 export type Point = { x: number; y: number };
 
-type Props = {
+export type DragAreaProps = {
   /** Called with each position of the finger; `done` on its release, or for a tap. */
   onPoint: (point: Point, done: boolean) => void;
   /** The system took the touch away. */
@@ -13,7 +13,7 @@ type Props = {
   children: ReactElement;
 };
 
-export function DragArea({ onPoint, onCancel, horizontal, children }: Props): ReactNode {
+export function DragArea({ onPoint, onCancel, horizontal, children }: DragAreaProps): ReactNode {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .onStart(point => onPoint(point, false))

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StackedSheet } from './sheet-store';
+import type { StackedSheet } from '../sheet/sheet-store';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,9 +7,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fade } from '../fade';
+import { SheetRoomContext } from '../sheet/sheet-room';
+import { closeAllSheets, closeSheet, SLIDE_MS, useSheetWishes } from '../sheet/sheet-store';
 import { useKeyboardHeight } from '../use-keyboard-height';
-import { SheetRoomContext } from './sheet-room';
-import { closeAllSheets, closeSheet, SLIDE_MS, useSheetWishes } from './sheet-store';
 
 const WIDTH = 580;
 const WIDE = 1000;

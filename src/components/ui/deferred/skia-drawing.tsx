@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { Canvas, Circle, Line, RadialGradient, SweepGradient, vec } from '@shopify/react-native-skia';
 
-// All that is drawn with Skia. It is one module, so that a browser fetches it as one file, when first needed.
-
 export type DrawingProps = { size: number } & (
   | { kind: 'hues' }
   | { kind: 'clock'; minuteOfDay: number; ink: string; faint: string }
@@ -35,7 +33,7 @@ function clockFace(radius: number, minuteOfDay: number, ink: string, faint: stri
   );
 }
 
-export default function SkiaDrawing(props: DrawingProps): ReactNode {
+export function SkiaDrawing(props: DrawingProps): ReactNode {
   const { size } = props;
   return (
     <Canvas style={{ width: size, height: size, pointerEvents: 'none' }}>

@@ -1,0 +1,1 @@
+export { Pressable as Touchable } from 'react-native';

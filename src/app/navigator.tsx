@@ -14,7 +14,7 @@ import { Surface } from './surface';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-// The picker's URL leads home, since the navigator starts afresh with each home that is chosen.
+// The picker has no URL to return to, so that the navigator of the home chosen there starts at Home.
 const linking: LinkingOptions<Routes> = {
   prefixes: [],
   config: { initialRouteName: 'Home', screens: { Home: '', Settings: 'settings', Browse: 'browse', Add: 'add', Search: 'search' } },
@@ -25,8 +25,8 @@ export function Navigator(): ReactNode {
     <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <Surface>{children}</Surface>}>
         <Stack.Screen name="Home" component={isTablet ? DashboardScreen : PhoneHomeScreen} />
-        <Stack.Screen name="Settings">{() => <SettingsScreen />}</Stack.Screen>
-        <Stack.Screen name="Homes">{({ navigation }) => <HomePickerScreen onBack={navigation.goBack} />}</Stack.Screen>
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Homes">{({ navigation }) => <HomePickerScreen onBack={navigation.goBack} onStay={navigation.popToTop} />}</Stack.Screen>
         {!isTablet && (
           <>
             <Stack.Screen name="Browse">{() => <BrowseScreen />}</Stack.Screen>

@@ -16,7 +16,7 @@ export type Background = { theme: 'light' | 'dark'; page: string; glows: [left: 
 
 export const backgrounds = {
   meadow: { theme: 'light', page: '#f4f5f7', glows: ['#dcf4d9', '#dbf3fa'] },
-  sky: { theme: 'light', page: '#eff4fb', glows: ['#d8e9fd', '#e9e5fc'] },
+  sky: { theme: 'light', page: '#eff4fb', glows: ['#dcecfe', '#ece8fd'] },
   sand: { theme: 'light', page: '#f8f4ee', glows: ['#fbeacb', '#fce5e0'] },
   olive: { theme: 'dark', page: '#09090b', glows: ['#35461e', '#28351a'] },
   midnight: { theme: 'dark', page: '#070a14', glows: ['#1b2f5c', '#14323f'] },

@@ -7,14 +7,14 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 function ToastPill({ message: { message, action } }: { message: Toast }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   function act(): void {
     hideMessage();
     action?.onPress();
   }
   // Only its button takes touches, so that a toast never stands between a finger and a tile.
   return (
-    <View pointerEvents="box-none" className="items-center px-4" style={{ paddingBottom: bottom + 24 }}>
+    <View pointerEvents="box-none" className="items-center px-4" style={{ paddingTop: Math.max(top + 6, 18) }}>
       <View role="alert" pointerEvents="box-none" className="min-h-12 max-w-full flex-row items-center gap-3 rounded-3xl bg-ink px-5 shadow-lg">
         <Text type="label" tone="onInk" className="pointer-events-none shrink py-3">{message}</Text>
         {action && (
@@ -28,5 +28,5 @@ function ToastPill({ message: { message, action } }: { message: Toast }): ReactN
 }
 
 export function ToastHost(): ReactNode {
-  return <FlashMessage position="bottom" animated={false} MessageComponent={ToastPill} />;
+  return <FlashMessage position="top" animated={false} MessageComponent={ToastPill} />;
 }

@@ -5,7 +5,13 @@ import { useWording } from '@/lib/i18n';
 import { chooseHome, useConnection } from '@/stores/connection-store';
 import { gateway } from '@/stores/gateway';
 
-export function HomePickerScreen({ onBack }: { onBack?: () => void }): ReactNode {
+type Props = {
+  onBack?: () => void;
+  /** The home that is open already was chosen. */
+  onStay?: () => void;
+};
+
+export function HomePickerScreen({ onBack, onStay }: Props): ReactNode {
   const { t } = useWording();
   const { homes, home: active } = useConnection();
   return (
@@ -21,7 +27,7 @@ export function HomePickerScreen({ onBack }: { onBack?: () => void }): ReactNode
               detail={joined(isPrimary && t('homes.primary'), gateway().isDemo && t('common.demo'))}
               icon={{ glyph: 'home-variant', accent: isPrimary ? accents.lime : accents.blue }}
               accessory={<Glyph name={homeId === active?.homeId ? 'check' : 'chevron-right'} tone="muted" />}
-              onPress={() => void chooseHome(homeId)}
+              onPress={homeId === active?.homeId ? onStay : () => void chooseHome(homeId)}
             />
           ))}
         </RowGroup>

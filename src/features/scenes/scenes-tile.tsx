@@ -42,7 +42,6 @@ export function ScenesTile({ widget: { customName, iconKey, sceneIds }, testID, 
     <TileFrame
       testID={testID}
       label={empty ? joined(name, t('scenes.choose')) : name}
-      onPress={empty ? customize?.onPress : undefined}
       hold={customize}
       buttons={!empty && <View className="-mt-1 grow-999 flex-row gap-2 px-3 pb-3">{buttons}</View>}
     >

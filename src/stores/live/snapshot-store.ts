@@ -4,15 +4,14 @@ import { create } from 'zustand';
 import { gateway } from '../gateway';
 import { entryOf } from './live-store';
 import { confirmValues } from './reports';
-import { markSilent } from './sync';
 
 const SNAPSHOT_EVERY_MS = 10_000;
 
 /** Some cameras take 15 s. */
 const SNAPSHOT_TIMEOUT_MS = 20_000;
 
-/** Each camera's last good snapshot. */
-export const useSnapshots = create<Record<string, Snapshot>>(() => ({}));
+/** Each camera's last good snapshot, and whether the request after it failed. */
+export const useSnapshots = create<Record<string, { snapshot?: Snapshot; failed: boolean }>>(() => ({}));
 
 const asking = new Set<string>();
 const polls = new Map<string, { viewers: number; timer: ReturnType<typeof setInterval> }>();
@@ -24,11 +23,12 @@ export async function takeSnapshot(id: string): Promise<void> {
     return;
   asking.add(id);
   try {
-    useSnapshots.setState({ [id]: await pTimeout(gateway().cameraSnapshot(id), { milliseconds: SNAPSHOT_TIMEOUT_MS }) });
+    const snapshot = await pTimeout(gateway().cameraSnapshot(id), { milliseconds: SNAPSHOT_TIMEOUT_MS });
+    useSnapshots.setState({ [id]: { snapshot, failed: false } });
     confirmValues(entry, {});
   }
   catch {
-    markSilent(entry);
+    useSnapshots.setState(cameras => ({ [id]: { ...cameras[id], failed: true } }));
   }
   asking.delete(id);
 }

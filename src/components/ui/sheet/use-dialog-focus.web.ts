@@ -8,14 +8,20 @@ function onKeyDown(event: KeyboardEvent): void {
     closeSheet();
 }
 
-/** Takes the focus to the dialog, gives it back afterwards, and lets Escape close it. */
+/** Keeps the focus in the dialog, gives it back afterwards, and lets Escape close it. */
 export function useDialogFocus(): RefObject<HTMLElement | null> {
   const ref = useRef<HTMLElement>(null);
   useEffect(() => {
     const opener = document.activeElement;
-    ref.current?.focus({ preventScroll: true });
+    function holdFocus(): void {
+      if (!ref.current?.contains(document.activeElement))
+        ref.current?.focus({ preventScroll: true });
+    }
+    holdFocus();
+    document.addEventListener('focusin', holdFocus);
     document.addEventListener('keydown', onKeyDown, true);
     return () => {
+      document.removeEventListener('focusin', holdFocus);
       document.removeEventListener('keydown', onKeyDown, true);
       if (opener instanceof HTMLElement && useSheetStack.getState().length === 0)
         opener.focus({ preventScroll: true });

@@ -19,7 +19,7 @@ type Props = {
   surface?: keyof typeof surfaces;
   wash?: string;
   onPress?: () => void;
-  /** A long-press, which screen readers offer as an action. */
+  /** A long-press, which screen readers offer as an action. A tile with nothing else to do does it on a tap too. */
   hold?: Action;
   /** Buttons over the tile. They are its siblings, because a button can't hold buttons. */
   buttons?: ReactNode;
@@ -28,7 +28,7 @@ type Props = {
 
 export function TileFrame({ testID, label, surface = 'normal', wash, onPress, hold, buttons, children }: Props): ReactNode {
   const live = useTileMode() === 'live';
-  const layout = 'grow justify-between gap-1 p-3 select-none';
+  const layout = 'min-h-11 grow justify-between gap-1 p-3 select-none';
 
   function onHold(): void {
     tick();
@@ -45,7 +45,7 @@ export function TileFrame({ testID, label, surface = 'normal', wash, onPress, ho
               aria-label={label}
               accessibilityActions={hold && [{ name: 'hold', label: hold.label }]}
               onAccessibilityAction={onHold}
-              onPress={onPress}
+              onPress={onPress ?? hold?.onPress}
               onLongPress={onHold}
               className={`${layout} rounded-xl active:bg-ink/10 web:-outline-offset-2`}
             >

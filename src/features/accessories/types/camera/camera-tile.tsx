@@ -13,19 +13,19 @@ import { useViewedCamera, viewCamera } from './viewer-store';
 
 const scrim = gradient('linear-gradient(to bottom, #00000000, #000000b3)');
 
-export function CameraTile({ accessory: { id, reachable }, name, iconKey, testID, onCustomize }: TileProps): ReactNode {
+export function CameraTile({ accessory, name, iconKey, testID, onCustomize }: TileProps): ReactNode {
   const { t } = useWording();
+  const { id } = accessory;
   const [ref, onScreen] = useOnScreen();
   const covered = useViewedCamera() !== null;
-  const { snapshot, time } = useCamera(id, useTileMode() === 'live' && onScreen && !covered);
-  const status = joined(!reachable && t('state.noResponse'), time);
+  const { snapshot, silent, status } = useCamera(accessory, useTileMode() === 'live' && onScreen && !covered);
   return (
     <TileFrame testID={testID} surface="picture" label={joined(name, status)} onPress={() => viewCamera(id)} hold={onCustomize && { label: t('editor.title'), onPress: onCustomize }}>
-      <View ref={ref} collapsable={false} className={`absolute inset-0 ${reachable ? '' : 'opacity-50'}`}>
+      <View ref={ref} collapsable={false} className={`absolute inset-0 ${silent ? 'opacity-50' : ''}`}>
         <CameraPicture id={id} snapshot={snapshot} fit="cover" />
       </View>
       <View className="absolute inset-x-0 bottom-0 flex-row flex-wrap items-end justify-between gap-x-3 px-3 pt-8 pb-3" style={scrim}>
-        <TileCaption name={name} glyph={glyphFor(iconKey, reachable, 'cctv')} tone="onPicture" />
+        <TileCaption name={name} glyph={glyphFor(iconKey, !silent, 'cctv')} tone="onPicture" />
         <Text type="small" tone="onPicture">{status}</Text>
       </View>
     </TileFrame>

@@ -7,7 +7,6 @@ import { useWording } from '@/lib/i18n';
 import { displayName } from '@/stores/layout/customization';
 import { useLiveAccessory } from '@/stores/live/live-store';
 import { takeSnapshot } from '@/stores/live/snapshot-store';
-import { joined } from '../../common/look';
 import { CameraPicture } from './camera-picture';
 import { useCamera } from './use-camera';
 import { useViewedCamera, viewCamera } from './viewer-store';
@@ -18,7 +17,7 @@ function FullScreen({ accessory }: ControlProps): ReactNode {
   const { t } = useWording();
   const { top } = useSafeAreaInsets();
   const { side, bottom } = usePageMetrics();
-  const { snapshot, time } = useCamera(accessory.id, true);
+  const { snapshot, status } = useCamera(accessory, true);
   const name = displayName(accessory);
   return (
     <Modal aria-label={name} onRequestClose={close} supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}>
@@ -27,7 +26,7 @@ function FullScreen({ accessory }: ControlProps): ReactNode {
       <View pointerEvents="box-none" className="flex-1 flex-row items-end justify-between gap-3" style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}>
         <View className="pointer-events-none shrink rounded-2xl bg-picture/80 px-4 py-2">
           <Text type="subtitle" tone="onPicture">{name}</Text>
-          <Text tone="onPicture">{joined(!accessory.reachable && t('state.noResponse'), time) || t('camera.waiting')}</Text>
+          <Text tone="onPicture">{status}</Text>
         </View>
         <DiscButton big kind="primary" glyph="refresh" label={t('camera.refresh')} onPress={() => void takeSnapshot(accessory.id)} />
       </View>

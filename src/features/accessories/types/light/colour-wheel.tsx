@@ -7,7 +7,7 @@ import { Platform, View } from 'react-native';
 import { DragSurface, Drawing, gradient, Touchable } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 
-const SIZE = 184;
+const SIZE = 168;
 const RADIUS = SIZE / 2;
 const THUMB = 28;
 
@@ -38,7 +38,7 @@ function pointOf({ hue, saturation }: Colour): { left: number; top: number } {
   return { left: RADIUS - THUMB / 2 + reach * Math.cos(hue * Math.PI / 180), top: RADIUS - THUMB / 2 + reach * Math.sin(hue * Math.PI / 180) };
 }
 
-// Stands in while a browser loads Skia. React Native has no conic gradients, and needs none.
+// Shows until a browser has loaded Skia, which draws over it. React Native has no conic gradients, and needs none.
 const browserWheel = Platform.OS !== 'web' ? undefined : gradient('radial-gradient(closest-side, #fff, #fff0), conic-gradient(from 90deg, #f00, #ff0, #0f0, #0ff, #00f, #f0f, #f00)');
 
 export function ColourWheel({ value, onChange }: { value?: Colour; onChange: (colour: Colour, gesture: Gesture) => void }): ReactNode {
@@ -52,14 +52,14 @@ export function ColourWheel({ value, onChange }: { value?: Colour; onChange: (co
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-evenly gap-4 py-2">
+    <View className="flex-row flex-wrap items-center justify-evenly gap-x-2 gap-y-4 py-2">
       <DragSurface onPoint={onPoint} onCancel={() => setHeld(undefined)}>
-        <View testID="colour-wheel" accessible role="img" aria-label={t('control.colourWheel')} style={{ width: SIZE, height: SIZE }}>
-          <Drawing kind="hues" size={SIZE} fallback={<View className="flex-1 rounded-full" style={browserWheel} />} />
+        <View testID="colour-wheel" accessible role="img" aria-label={t('control.colourWheel')} className="rounded-full" style={[{ width: SIZE, height: SIZE }, browserWheel]}>
+          <Drawing kind="hues" size={SIZE} />
           {shown && <View className="pointer-events-none absolute size-7 rounded-full border-3 border-white shadow-md" style={{ ...pointOf(shown), backgroundColor: paint(shown) }} />}
         </View>
       </DragSurface>
-      <View className="w-39 flex-row flex-wrap gap-3">
+      <View className="w-37 flex-row flex-wrap gap-2">
         {(Object.keys(swatches) as (keyof typeof swatches)[]).map(name => (
           <Touchable
             key={name}

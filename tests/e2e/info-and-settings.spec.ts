@@ -177,4 +177,6 @@ test('each home has its own layout, and a new one starts empty with the last one
   await expect.poll(app.order).toEqual(['1.10']);
   await app.tap('Settings');
   await expect(app.page.getByRole('radio', { name: '°F' })).toBeChecked();
+  await switchTo('Test Home');
+  await app.shows('1.10', 'Off');
 });

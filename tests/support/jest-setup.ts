@@ -11,3 +11,6 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
 }));
 jest.mock('@/components/ui/toast', () => ({ showToast: jest.fn() }));
+
+// Its real timer would keep jest from ending.
+jest.mock('@/lib/time/minute', () => ({ useMinute: jest.requireActual('zustand').create(() => ({ now: Date.now() })) }));

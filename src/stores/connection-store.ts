@@ -11,13 +11,13 @@ import { openWidgets, rememberInWidgets } from './layout/widget-store';
 import { cancelConfirmation } from './live/confirmation-store';
 import { loadAccessories } from './live/live-store';
 import { observeReports } from './live/reports';
-import { doubtWatched, onReachability, refreshWatched } from './live/sync';
+import { doubtWatched, onReachability, refreshWatched, retryTroubled } from './live/sync';
 import { travelAfterReport } from './live/travel';
 import { useStorageProblems } from './persisted';
 import { openSettings } from './settings-store';
 import { openWeather } from './weather-store';
 
-const RETRY_SILENT_MS = 60_000;
+const RETRY_MS = 60_000;
 const REFRESH_ALL_MS = 10 * 60_000;
 
 /** What the active home holds. The accessories' values here are the cache's: screens take live ones. */
@@ -114,8 +114,8 @@ export function startConnection(homeGateway: HomeGateway): void {
     if (foreground)
       loadIfOnboarded();
   });
-  // Subscriptions lapse silently, and a bridged device comes back without an event.
-  setInterval(() => refreshWatched(), REFRESH_ALL_MS);
-  setInterval(() => refreshWatched(({ accessory, updating }) => updating || !accessory.reachable), RETRY_SILENT_MS);
+  // Subscriptions lapse silently when a hub restarts.
+  setInterval(refreshWatched, REFRESH_ALL_MS);
+  setInterval(retryTroubled, RETRY_MS);
   loadIfOnboarded();
 }

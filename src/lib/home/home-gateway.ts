@@ -25,9 +25,9 @@ export type HomeGateway = Pick<HomeDriver, 'isDemo' | 'connect' | 'Picture'> & {
   write: (id: string, characteristic: Characteristic, value: Value) => Promise<void>;
   runScene: (id: string) => Promise<void>;
   cameraSnapshot: (id: string) => Promise<Snapshot>;
-  /** Subscribing again replaces the callback and renews a subscription that may have lapsed. */
-  subscribe: (id: string, onReport: (values: Values) => void) => Promise<void>;
-  unsubscribe: (id: string) => Promise<void>;
+  /** Subscribing again replaces the callback and renews a subscription that may have lapsed. False if the device refused. */
+  subscribe: (id: string, onReport: (values: Values) => void) => Promise<boolean>;
+  unsubscribe: (id: string) => Promise<boolean>;
   onChange: (listener: (change: HomeChange) => void) => () => void;
 };
 
@@ -44,10 +44,11 @@ export function createHomeGateway(driver: HomeDriver): HomeGateway {
     unreachableDevices[reachable ? 'delete' : 'add'](deviceId);
   }
 
-  // A device that won't send events can still be read, so a refusal here is no failure.
-  async function setNotifications(id: string, enabled: boolean): Promise<void> {
+  // A device that won't send events can still be read, so a refusal here doesn't reject.
+  async function setNotifications(id: string, enabled: boolean): Promise<boolean> {
     const notifying = portsOf(id).filter(port => port.source.notifies);
-    await Promise.allSettled(notifying.map(port => driver.setNotifications(port.source.id, enabled)));
+    const results = await Promise.allSettled(notifying.map(port => driver.setNotifications(port.source.id, enabled)));
+    return results.every(result => result.status === 'fulfilled');
   }
 
   driver.listen((event) => {

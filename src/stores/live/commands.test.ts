@@ -89,7 +89,7 @@ it('ends on each device\'s real value, and never unlocks or disarms unconfirmed,
       { 0: 'Closed', 100: 'Open' }[position] ?? `${position}% open`,
     ]);
     expect(writes().filter(write => write.aid === 1 && write.iid === 12 && !(write.value >= 1 && write.value <= 100))).toEqual([]);
-  }), { numRuns: Number(process.env.RUNS ?? 300) });
+  }), { numRuns: Number(process.env.PROPERTY_RUNS ?? 300) });
 }, 600_000);
 
 it('keeps one write in flight, with only the newest value behind it', async () => {

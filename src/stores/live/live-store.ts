@@ -16,6 +16,10 @@ export type Entry = {
   updating: boolean;
   /** When each confirmed value was learned, by `nextStamp`. Cached values have none. */
   stamps: Partial<Record<Characteristic, number>>;
+  /** When the device was last heard from, last reported unreachable, and last put in doubt. */
+  heardAt?: number;
+  lostAt?: number;
+  doubtedAt?: number;
 };
 
 const entries = new Map<string, Entry>();

@@ -18,7 +18,8 @@ export function observeReports(next: Observer): void {
  */
 export function confirmValues(entry: Entry, values: Values, askedAt?: number): void {
   const { accessory, stamps } = entry;
-  const learnedAt = askedAt ?? nextStamp();
+  entry.heardAt = nextStamp();
+  const learnedAt = askedAt ?? entry.heardAt;
   const fresh = characteristicsOf(values).filter(key => (stamps[key] ?? 0) < learnedAt);
   // An event is news even when it repeats a value: a bolt can jam twice.
   const newsKeys = fresh.filter(key => askedAt === undefined || values[key] !== accessory.characteristics[key]);

@@ -62,6 +62,24 @@ it('doesn\'t let a slow read overwrite a newer report', async () => {
   expect(statusOf('1.10')).toBe('On');
 });
 
+it('doesn\'t let an answer from before a device dropped out clear "No response"', async () => {
+  await enterHome([door(1)]);
+  returnFromBackground();
+  await pass(1);
+  controls.behave(1, { unreachable: true });
+  await pass(1000);
+  expect(statusOf('1.10')).toBe('No response');
+});
+
+it('subscribes again within a minute where a device refused', async () => {
+  const subscribe = jest.spyOn(driver, 'setNotifications').mockRejectedValue(new Error('busy'));
+  await enterHome([lamp(7)]);
+  expect(controls.subscriptions()).toEqual([]);
+  subscribe.mockRestore();
+  await pass(61_000);
+  expect(controls.subscriptions()).toEqual(['7.11']);
+});
+
 it('ignores late answers from a home that was left', async () => {
   await enterHome([door(1, 0)]);
   controls.behave(1, { latencyMs: 100, travelMs: Infinity });

@@ -7,15 +7,14 @@ import { mayBeEcho } from './echoes';
 import { entryOf, isCurrent, isGuarded, nextStamp, setReachable, show } from './live-store';
 import { confirmValues } from './reports';
 
-export const READ_TIMEOUT_MS = 10_000;
+const READ_TIMEOUT_MS = 10_000;
 
 /** A flood of requests overwhelms bridges. */
 const DEVICES_AT_ONCE = 6;
 
 const queue = new PQueue({ concurrency: DEVICES_AT_ONCE });
 const queued = new WeakSet<Entry>();
-const lastHeard = new WeakMap<Entry, number>();
-const doubtedAt = new WeakMap<Entry, number>();
+const unsubscribed = new WeakSet<Entry>();
 const watcherCounts = new Map<string, number>();
 
 const watchedEntries = (): Entry[] => [...watcherCounts.keys()].flatMap(id => entryOf(id) ?? []);
@@ -48,14 +47,16 @@ export async function refreshNow(entry: Entry): Promise<void> {
   const { id } = entry.accessory;
   const askedAt = nextStamp();
   // Subscribing goes first, so that no change falls between the answer and the first event.
-  const subscribed = watcherCounts.has(id) && gateway().subscribe(id, values => onReport(entry, values));
+  const subscribed = watcherCounts.has(id) && gateway().subscribe(id, values => onReport(entry, values)).then(complete => unsubscribed[complete ? 'delete' : 'add'](entry));
   const read = gateway().read(id).then((values) => {
-    lastHeard.set(entry, nextStamp());
-    entry.updating &&= askedAt < (doubtedAt.get(entry) ?? 0);
+    // An answer from before the device dropped out doesn't show that it is back.
+    if (askedAt < (entry.lostAt ?? 0))
+      return;
+    entry.updating &&= askedAt < (entry.doubtedAt ?? 0);
     confirmValues(entry, values, askedAt);
   });
   await pTimeout(Promise.all([read, subscribed]), { milliseconds: READ_TIMEOUT_MS }).catch(() => {
-    if (Math.max(lastHeard.get(entry) ?? 0, ...Object.values(entry.stamps)) < askedAt)
+    if ((entry.heardAt ?? 0) < askedAt)
       markSilent(entry);
   });
 }
@@ -77,7 +78,7 @@ export function doubt(entry: Entry): void {
   if (!isGuarded(entry.accessory))
     return;
   entry.updating = true;
-  doubtedAt.set(entry, nextStamp());
+  entry.doubtedAt = nextStamp();
   show(entry);
 }
 
@@ -90,16 +91,23 @@ function refreshAll(entries: Entry[]): void {
   [...entries].sort((a, b) => priorityOf(b) - priorityOf(a)).forEach(refresh);
 }
 
-export function refreshWatched(only: (entry: Entry) => boolean = () => true): void {
-  refreshAll(watchedEntries().filter(only));
+export function refreshWatched(): void {
+  refreshAll(watchedEntries());
+}
+
+/** Tries again the accessories that don't answer or send no events. A bridged one comes back unannounced. */
+export function retryTroubled(): void {
+  refreshAll(watchedEntries().filter(entry => entry.updating || !entry.accessory.reachable || unsubscribed.has(entry)));
 }
 
 export function onReachability(id: string, reachable: boolean): void {
   const entry = entryOf(id);
   if (!entry)
     return;
-  if (!reachable)
+  if (!reachable) {
+    entry.lostAt = nextStamp();
     return markSilent(entry);
+  }
   // Other tiles stay grey until the device answers, since their values are as old as the outage.
   if (isGuarded(entry.accessory))
     setReachable(entry, true);

@@ -56,3 +56,9 @@ it('always gives eight different icons, with the usual one for the subject among
     expect(keys).toContain(subjectIcons[subject][0]);
   }), { seed: 1, numRuns: 300 });
 });
+
+it('leads with the kind of device for one that is named after its room', () => {
+  const labels = suggestIcons({ name: 'Hall', room: 'Hall', subject: 'thermostat' }).map(icon => icon.label);
+  expect(labels[0]).toBe('Thermostat');
+  expect(labels.join()).not.toMatch(/pumpkin|halloween/i);
+});

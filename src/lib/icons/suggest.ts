@@ -21,7 +21,11 @@ const weakestShare = 0.25;
 const strict = { shortestPrefix: 4, guess: false };
 
 function rankHint(words: string[]): RankedIcon[] {
-  return words.some(isMeaningful) ? rankIcons(words, strict) : [];
+  if (!words.some(isMeaningful))
+    return [];
+  // Whole words go first: "Hall" is a hall, not the start of "Halloween".
+  const whole = rankIcons(words, { ...strict, shortestPrefix: Infinity });
+  return whole.length > 0 && words.length === 1 ? whole : rankIcons(words, strict);
 }
 
 /** The icon that the words name outright, such as the sofa for "lounge". */
@@ -53,7 +57,8 @@ export function suggestIcons({ name, room, subject }: { name: string; room: stri
   const inRoom = new Set(rankHint(roomWords).map(({ icon }) => icon));
 
   return [...new Set([
-    ...fromName(name, suited),
+    // A thermostat called "Hall" is named for its room, not for a coat rack.
+    ...queryWords(name).join() === roomWords.join() ? [] : fromName(name, suited),
     ...suited.slice(0, 1),
     ...namedBy(roomWords),
     ...suited.filter(icon => inRoom.has(icon)).slice(0, mostForRoom),

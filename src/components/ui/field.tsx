@@ -12,13 +12,13 @@ type Props = TextInputProps & { label: string; glyph?: GlyphName; trailing?: Rea
 
 export function Field({ label, glyph, trailing, onPage, className = '', ...props }: Props): ReactNode {
   return (
-    <View className={`min-h-12 flex-row items-center gap-2 rounded-xl pr-1 pl-3.5 web:focus-within:outline-2 web:focus-within:outline-outline ${onPage ? 'bg-tile' : 'bg-well'} ${className}`}>
+    <View className={`min-h-12 flex-row flex-wrap items-center justify-end gap-x-2 rounded-xl pr-1 pl-3.5 web:focus-within:outline-2 web:focus-within:outline-outline ${onPage ? 'bg-tile' : 'bg-well'} ${className}`}>
       {glyph && <Glyph name={glyph} size={22} tone="muted" />}
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={2}
         placeholderTextColorClassName="accent-muted"
-        className="min-h-12 min-w-0 flex-1 font-regular text-[17px] text-ink web:outline-none"
+        className={`min-h-12 grow font-regular text-[17px] text-ink web:outline-none ${glyph ? 'w-10' : 'w-32'}`}
         {...props}
       />
       {trailing}

@@ -28,7 +28,7 @@ export function Segmented<T extends string>({ label, segments, value, onChange, 
             key={segment.value}
             {...commands ? { 'role': 'button', 'aria-current': selected, 'accessibilityState': { selected } } : { 'role': 'radio', 'aria-checked': selected }}
             onPress={() => onChange(segment.value)}
-            className={`min-h-11 min-w-16 flex-1 items-center justify-center gap-1 rounded-xl px-1 py-2 active:opacity-60 ${selected ? 'bg-ink' : ''}`}
+            className={`min-h-11 min-w-16 grow items-center justify-center gap-1 rounded-xl px-2 py-2 active:opacity-60 ${selected ? 'bg-ink' : ''}`}
           >
             {segment.glyph && <Glyph name={segment.glyph} tone={tone} />}
             <Text type={segment.glyph ? 'smallStrong' : 'name'} tone={tone} className="text-center">{segment.label}</Text>

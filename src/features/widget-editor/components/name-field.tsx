@@ -45,10 +45,10 @@ export function NameField({ value, onChange, placeholder, hint, error, resettabl
         onChange={onInput}
         onSubmitEditing={onSubmit}
         trailing={(
-          <>
+          <View className="flex-row items-center">
             <Text type="small" tone={tooLong ? 'danger' : 'muted'} className={resettable ? '' : 'pr-3'}>{`${length}/${MAX_NAME_LENGTH}`}</Text>
             {resettable && <Button kind="link" label={t('editor.reset')} onPress={reset} />}
-          </>
+          </View>
         )}
       />
       <Text aria-live="polite" type="note" tone={problem ? 'danger' : 'muted'} numberOfLines={2} className="min-h-4.5 px-0.5">{problem ?? hint}</Text>

@@ -16,7 +16,7 @@ const usageTexts = {
 const apiReasons = {
   // React Native, expo-file-system, and MMKV, which checks the size of its own files.
   NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1'],
-  // React Native, expo-constants, expo-localization and expo-system-ui.
+  // React Native, expo-constants and expo-localization.
   NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
   // React Native's timers.
   NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],

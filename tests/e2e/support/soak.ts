@@ -52,7 +52,9 @@ export async function soak(browser, baseURL: string, rounds: number) {
   const { page } = app;
   await page.clock.install({ time: '2027-01-06T08:00:00Z' });
   await app.launch({ homes: [homeOf(home.map(({ accessory }) => accessory))] });
-  await app.details('5.10');
+  // Skia loads with the first colour wheel, and belongs to the warmed-up heap.
+  await app.details('1.10');
+  await expect(app.sheet.locator('canvas')).toBeVisible({ timeout: 30_000 });
   await app.finish();
   await page.evaluate(countTimers);
 
@@ -69,6 +71,7 @@ export async function soak(browser, baseURL: string, rounds: number) {
         await app.setForeground(true);
         await app.choose('tab', 'Overview');
         await app.tap(`Details, ${round % 20 === 9 ? 'Light 001' : 'Blind 004'}`);
+        await page.clock.runFor(1000);
         await app.tap('Customize');
         await app.finish('Cancel');
       }

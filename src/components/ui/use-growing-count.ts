@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /**
  * How many of `total` items to draw: a first screenful at once, and then a few more in each frame,
@@ -11,7 +11,7 @@ export function useGrowingCount(total: number, first: number, perFrame: number, 
   useEffect(() => {
     if (count >= total && grown.listKey === listKey)
       return;
-    const frame = requestAnimationFrame(() => setGrown({ listKey, count: count + perFrame }));
+    const frame = requestAnimationFrame(() => startTransition(() => setGrown({ listKey, count: count + perFrame })));
     return () => cancelAnimationFrame(frame);
   }, [count, total, perFrame, listKey, grown.listKey]);
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 export function WashedView({ wash, className = '', ...props }: WashedViewProps): ReactNode {
   return (
     <View
-      className={`bg-linear-to-b from-transparent to-tile transition-[background-color] duration-300 motion-reduce:transition-none web:bg-[color-mix(in_srgb,var(--wash,var(--color-tile))_26%,var(--color-tile))] ${className}`}
+      className={`bg-linear-to-b from-transparent to-tile transition-[background-color] duration-300 motion-reduce:transition-none web:**:z-auto web:bg-[color-mix(in_srgb,var(--wash,var(--color-tile))_26%,var(--color-tile))] ${className}`}
       style={{ '--wash': wash } as ViewStyle}
       {...props}
     />

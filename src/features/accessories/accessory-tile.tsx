@@ -52,15 +52,16 @@ function UsualTile({ accessory, name, iconKey, testID, onCustomize }: TileProps)
     >
       <IconSquare {...look.icon} />
       {action && mode !== 'arranging' && (
-        <View className={`absolute top-3 right-3 size-9 items-center justify-center rounded-full ${action.lit ? 'bg-lime' : look.silent ? '' : 'bg-well'}`}>
-          <Glyph name={action.glyph} size={22} tone={action.lit ? 'onAccent' : look.silent ? 'muted' : 'ink'} />
-        </View>
+        <Glyph
+          name={action.glyph}
+          size={22}
+          tone={action.lit ? 'onAccent' : look.silent ? 'muted' : 'ink'}
+          className={`absolute top-3 right-3 w-9 rounded-full py-1.75 native:overflow-hidden ${action.lit ? 'bg-lime' : look.silent ? '' : 'bg-well'}`}
+        />
       )}
-      <View className="gap-0.5">
-        {/* A third line fits, for the rare name whose last word two would cut off. */}
-        <Text type="name" tone={look.silent ? 'muted' : 'ink'} numberOfLines={3}>{name}</Text>
-        <Text type={look.loud ? 'name' : 'small'} tone={look.tone ?? 'muted'} className={Quick ? '' : 'pr-5'}>{look.status}</Text>
-      </View>
+      {/* A third line fits, for the rare name whose last word two would cut off. */}
+      <Text type="name" tone={look.silent ? 'muted' : 'ink'} numberOfLines={3} className="mt-auto -mb-0.5">{name}</Text>
+      <Text type={look.loud ? 'name' : 'small'} tone={look.tone ?? 'muted'} className={Quick ? '' : 'pr-5'}>{look.status}</Text>
     </TileFrame>
   );
 }

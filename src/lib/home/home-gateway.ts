@@ -122,9 +122,10 @@ export function createHomeGateway(driver: HomeDriver): HomeGateway {
       return setNotifications(id, true);
     },
 
-    unsubscribe(id) {
-      portsOf(id).forEach(port => reporters.delete(port.source.id));
-      return setNotifications(id, false);
+    async unsubscribe(id) {
+      // A row that scrolled past before its turn was never subscribed to, and its bridge is spared the call.
+      const subscribed = portsOf(id).filter(port => reporters.delete(port.source.id));
+      return subscribed.length === 0 || setNotifications(id, false);
     },
 
     onChange: listener => driver.listen((event) => {

@@ -15,7 +15,7 @@ const IconCell = memo(({ icon: { key, label }, selected, onPick }: CellProps): R
         name={forms.padlock ? forms.resting : forms.active}
         size={30}
         tone={selected ? 'good' : 'ink'}
-        className={`overflow-hidden rounded-xl border-2 py-2.75 ${selected ? 'border-good bg-mint' : 'border-well bg-well'}`}
+        className={`native:overflow-hidden rounded-xl border-2 py-2.75 ${selected ? 'border-good bg-mint' : 'border-well bg-well'}`}
       />
     </Touchable>
   );
@@ -28,7 +28,8 @@ export function IconGrid({ title, icons, selectedKey, onPick }: Props): ReactNod
     <View>
       <Heading className="px-1 pt-2 pb-1">{title}</Heading>
       <View role="radiogroup" aria-label={title} className="flex-row flex-wrap">
-        {icons.map(icon => <IconCell key={icon.key} icon={icon} selected={icon.key === selectedKey} onPick={onPick} />)}
+        {/* eslint-disable-next-line react/no-array-index-key -- a keystroke then redraws the cells, and rebuilds none */}
+        {icons.map((icon, place) => <IconCell key={place} icon={icon} selected={icon.key === selectedKey} onPick={onPick} />)}
       </View>
     </View>
   );

@@ -24,7 +24,7 @@ function Catalogue({ library, hints: { name, room, subject }, value, onChange }:
   const [current] = useState(() => library.catalogueIcon(value));
   const typed = useDeferredValue(name);
   const suggested = [...new Set([current ?? [], library.suggestIcons({ name: typed, room, subject })].flat())].slice(0, SUGGESTIONS);
-  const groups = library.iconGroups.slice(0, useGrowingCount(library.iconGroups.length, 1, 1));
+  const groups = library.iconGroups.slice(0, useGrowingCount(library.iconGroups.length, 0, 1));
   return (
     <>
       <IconGrid title={t('icons.suggested')} icons={suggested} selectedKey={value} onPick={onChange} />

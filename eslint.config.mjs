@@ -53,6 +53,9 @@ export default antfu(
       }],
       'better-tailwindcss/no-unknown-classes': 'error',
       'better-tailwindcss/no-conflicting-classes': 'error',
+      'better-tailwindcss/no-restricted-classes': ['error', {
+        restrict: [{ pattern: '(?:bg|text|border)-(?!black|white|picture)[a-z-]+/\\d+', message: 'On iOS, Uniwind loses a themed colour that has an opacity.' }],
+      }],
     },
   },
 );

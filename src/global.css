@@ -40,6 +40,7 @@
       --color-dormant: #f0f0f0;
       --color-sheet: #ffffff;
       --color-well: #eef0f4;
+      --color-press: #0000001a;
       --color-line: #e5e7eb;
       --color-outline: #8a8a8a;
       --color-mint: #def5ec;
@@ -58,6 +59,7 @@
       --color-dormant: #111112;
       --color-sheet: #262626;
       --color-well: #353538;
+      --color-press: #ffffff1a;
       --color-line: #3a3a3d;
       --color-outline: #8a8a8a;
       --color-mint: #1b332c;

@@ -23,7 +23,7 @@ const motion = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
 // The library's own grabber and background announce themselves as sliders.
 function Grabber(): ReactNode {
-  return <View className="h-4 items-center justify-end"><View className="h-1 w-12 rounded-full bg-outline/50" /></View>;
+  return <View className="h-4 items-center justify-end"><View className="h-1 w-12 rounded-full bg-outline opacity-50" /></View>;
 }
 
 function Surface(): ReactNode {

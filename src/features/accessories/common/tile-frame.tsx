@@ -47,7 +47,7 @@ export function TileFrame({ testID, label, surface = 'normal', wash, onPress, ho
               onAccessibilityAction={onHold}
               onPress={onPress ?? hold?.onPress}
               onLongPress={onHold}
-              className={`${layout} rounded-xl active:bg-ink/10 web:-outline-offset-2`}
+              className={`${layout} rounded-xl active:bg-press web:-outline-offset-2`}
             >
               {children}
             </Touchable>

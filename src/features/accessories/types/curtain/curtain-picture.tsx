@@ -8,7 +8,7 @@ const PLEATS = [0, 1, 2, 3, 4];
 /** A window whose two curtains stand where the real ones do. */
 export function CurtainPicture({ position }: { position: number }): ReactNode {
   const panel = (
-    <View className="flex-row transition-all duration-500 motion-reduce:transition-none" style={{ width: `${50 - position * 0.44}%`, backgroundColor: accents.blue }}>
+    <View className="flex-row web:motion-safe:transition-all web:motion-safe:duration-500" style={{ width: `${50 - position * 0.44}%`, backgroundColor: accents.blue }}>
       {PLEATS.map(pleat => <View key={pleat} className={`flex-1 ${pleat % 2 ? 'bg-black/10' : ''}`} />)}
     </View>
   );

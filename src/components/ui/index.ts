@@ -13,6 +13,7 @@ export { gradient } from './gradient';
 export { IconSquare, type IconSquareProps } from './icon-square';
 export { SwitchMark } from './marks';
 export { type Action, Banner, Message } from './message';
+export { offerUndo } from './offer-undo';
 export { Page, PageHeader, PageScroll } from './page';
 export { usePageMetrics } from './page-metrics';
 export { accents, type BackgroundKey, backgroundKeys, backgrounds } from './palette';

@@ -1,6 +1,6 @@
 import type { Wording } from '@/lib/i18n';
 import type { Widget } from '@/types/layout';
-import { openSheet, showToast } from '@/components/ui';
+import { offerUndo, openSheet } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { removeWidget } from '@/stores/layout/widget-store';
 import { WidgetEditor } from './components/widget-editor';
@@ -14,7 +14,5 @@ export function customizeWidget(widget: Widget): void {
 }
 
 export function removeWithUndo(widget: Widget): void {
-  const wording = useWording.getState();
-  const undo = removeWidget(widget);
-  showToast(wording.t('toast.removed', { name: widgetName(widget, wording) }), { label: wording.t('common.undo'), onPress: undo });
+  offerUndo(widgetName(widget, useWording.getState()), removeWidget(widget));
 }

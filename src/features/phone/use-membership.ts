@@ -1,18 +1,16 @@
 import type { PhoneEntry } from './phone-entries';
 import type { PhoneItem } from '@/types/layout';
-import { showToast } from '@/components/ui';
-import { useWording } from '@/lib/i18n';
+import { offerUndo } from '@/components/ui';
 import { addPhoneItem, findPhoneItem, removePhoneItem, usePhoneItems } from '@/stores/layout/phone-store';
 
 /** An entry's place on the phone's home, if it has one, and the way to give or take that. */
 export function useMembership({ targetType, targetId, lastKnown, title }: PhoneEntry): { item?: PhoneItem; name: string; toggle: () => void } {
-  const { t } = useWording();
   const item = usePhoneItems(items => findPhoneItem(items, { targetType, targetId }));
   const name = item?.customName || title;
 
   function toggle(): void {
     if (item)
-      showToast(t('toast.removed', { name }), { label: t('common.undo'), onPress: removePhoneItem(item) });
+      offerUndo(name, removePhoneItem(item));
     else
       addPhoneItem({ targetType, targetId }, lastKnown);
   }

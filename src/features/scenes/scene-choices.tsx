@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
+import { toggled } from '@/lib/toggled';
 import { useConnection } from '@/stores/connection-store';
 import { MAX_SCENES } from '@/types/layout';
 
@@ -16,7 +17,7 @@ export function SceneChoices({ value, onChange }: { value: string[]; onChange: (
       <View className="flex-row flex-wrap gap-x-2">
         {[...scenes, ...removed].map(({ id, name }) => {
           const picked = value.includes(id);
-          return <Chip key={id} role="checkbox" label={name} selected={picked} disabled={!picked && value.length >= MAX_SCENES} onPress={() => onChange(picked ? value.filter(other => other !== id) : [...value, id])} />;
+          return <Chip key={id} role="checkbox" label={name} selected={picked} disabled={!picked && value.length >= MAX_SCENES} onPress={() => onChange(toggled(value, id))} />;
         })}
       </View>
     </View>

@@ -36,9 +36,10 @@ export function updatePhoneItem(id: string, change: Partial<PhoneItem>): void {
 /** Returns the undo, which puts the item back with its name and icon. */
 export function removePhoneItem(item: PhoneItem): () => void {
   items.update(list => list.filter(({ id }) => id !== item.id));
-  return () => items.update(list => item.homeId === activeHomeId()
-    ? [item, ...list.filter(other => other !== findPhoneItem(list, item))].sort(bySortIndex)
-    : list);
+  return () => items.update((list) => {
+    const addedAgain = findPhoneItem(list, item);
+    return item.homeId === activeHomeId() ? [item, ...list.filter(other => other !== addedAgain)].sort(bySortIndex) : list;
+  });
 }
 
 export function createLightGroup(fields: Pick<LightGroup, 'name' | 'memberIds'>): void {

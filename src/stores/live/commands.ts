@@ -9,7 +9,7 @@ import { characteristicsOf } from '@/types/accessory';
 import { gateway } from '../gateway';
 import { displayName } from '../layout/customization';
 import { askToConfirm } from './confirmation-store';
-import { entryOf, isCurrent, shownValues } from './live-store';
+import { entriesOf, entryOf, isCurrent, shownValues } from './live-store';
 import { withPowerRules } from './power-rules';
 import { refresh } from './sync';
 import { CONFIRM_TIMEOUT_MS, enqueue } from './write-lane';
@@ -59,7 +59,7 @@ export async function runScene(scene: Scene): Promise<'ran' | 'failed' | 'cancel
     if (risks.length > 0 && !await askToConfirm({ kind: 'scene', name, risks }))
       return 'cancelled';
     // A scene's writes raise no events, and one that failed may have run in part.
-    const reread = (): void => accessoryIds.flatMap(id => entryOf(id) ?? []).forEach(refresh);
+    const reread = (): void => entriesOf(accessoryIds).forEach(refresh);
     await pTimeout(gateway().runScene(scene.id).finally(reread), inTime).catch((error: unknown) => {
       reread();
       throw error;

@@ -39,6 +39,8 @@ export const nextStamp = (): number => ++stamp;
 
 export const entryOf = (id: string): Entry | undefined => entries.get(id);
 
+export const entriesOf = (ids: string[]): Entry[] => ids.flatMap(id => entries.get(id) ?? []);
+
 /** False once its home was left or its accessory removed: late answers then go nowhere. */
 export const isCurrent = (entry: Entry): boolean => entries.get(entry.accessory.id) === entry;
 

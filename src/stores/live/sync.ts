@@ -4,7 +4,7 @@ import PQueue from 'p-queue';
 import pTimeout from 'p-timeout';
 import { gateway } from '../gateway';
 import { mayBeEcho } from './echoes';
-import { entryOf, isCurrent, isGuarded, nextStamp, setReachable, show } from './live-store';
+import { entriesOf, entryOf, isCurrent, isGuarded, nextStamp, setReachable, show } from './live-store';
 import { confirmValues } from './reports';
 
 const READ_TIMEOUT_MS = 10_000;
@@ -17,7 +17,7 @@ const queued = new WeakSet<Entry>();
 const unsubscribed = new WeakSet<Entry>();
 const watcherCounts = new Map<string, number>();
 
-const watchedEntries = (): Entry[] => [...watcherCounts.keys()].flatMap(id => entryOf(id) ?? []);
+const watchedEntries = (): Entry[] => entriesOf([...watcherCounts.keys()]);
 const priorityOf = (entry: Entry): number => Number(isGuarded(entry.accessory));
 
 function onReport(entry: Entry, values: Values): void {
@@ -119,7 +119,7 @@ export function onReachability(id: string, reachable: boolean): void {
 export function watchAccessories(ids: string[]): () => void {
   const fresh = ids.filter(id => !watcherCounts.has(id));
   ids.forEach(id => watcherCounts.set(id, (watcherCounts.get(id) ?? 0) + 1));
-  refreshAll(fresh.flatMap(id => entryOf(id) ?? []));
+  refreshAll(entriesOf(fresh));
 
   // React ends an effect before it starts the next. Letting go late keeps what both of them watch.
   return () => void Promise.resolve().then(() => ids.forEach(release));

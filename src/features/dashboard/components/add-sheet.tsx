@@ -9,6 +9,7 @@ import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { byRoom } from '@/features/accessories/by-room';
 import { tellApart } from '@/features/accessories/tell-apart';
 import { useWording } from '@/lib/i18n';
+import { toggled } from '@/lib/toggled';
 import { useConnection } from '@/stores/connection-store';
 import { addWidgets, useWidgets } from '@/stores/layout/widget-store';
 import { plainKinds } from '../widget-kinds';
@@ -58,7 +59,7 @@ export function AddSheet({ onAdded }: { onAdded: () => void }): ReactNode {
   const picks = choices.map(({ pick }) => pick).filter(pick => keys.has(keyOf(pick)));
   const accessoryKeys = choices.flatMap(({ pick }) => typeof pick === 'string' ? [] : pick.id);
   const allPicked = accessoryKeys.every(key => keys.has(key));
-  const toggle = (key: string): void => setKeys(current => new Set(current.has(key) ? [...current].filter(other => other !== key) : [...current, key]));
+  const toggle = (key: string): void => setKeys(current => new Set(toggled([...current], key)));
 
   function add(): void {
     addWidgets(picks);

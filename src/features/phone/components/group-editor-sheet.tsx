@@ -7,6 +7,7 @@ import { joined } from '@/features/accessories/common/look';
 import { NameField } from '@/features/widget-editor/components/name-field';
 import { useWording } from '@/lib/i18n';
 import { cleanName, MAX_NAME_LENGTH, nameLength } from '@/lib/text/name';
+import { toggled } from '@/lib/toggled';
 import { createLightGroup, findPhoneItem, updateLightGroup, usePhoneItems } from '@/stores/layout/phone-store';
 import { MIN_GROUP_SIZE } from '@/types/layout';
 import { useHomeEntries } from '../use-home-entries';
@@ -24,7 +25,6 @@ export function GroupEditorSheet({ group }: { group?: LightGroup }): ReactNode {
 
   const name = cleanName(text);
   const tooFew = lights.filter(({ targetId }) => memberIds.includes(targetId)).length < MIN_GROUP_SIZE;
-  const toggle = (id: string): void => setMemberIds(memberIds.includes(id) ? memberIds.filter(other => other !== id) : [...memberIds, id]);
 
   function save(): void {
     setAttempted(true);
@@ -60,7 +60,7 @@ export function GroupEditorSheet({ group }: { group?: LightGroup }): ReactNode {
               title={findPhoneItem(items, light)?.customName || light.title}
               detail={joined(light.lastKnown.roomName, light.parent)}
               checked={memberIds.includes(light.targetId)}
-              onPress={() => toggle(light.targetId)}
+              onPress={() => setMemberIds(toggled(memberIds, light.targetId))}
             />
           ))}
         </ScrollView>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { LiveAccessory } from '@/types/accessory';
 import type { LightGroup, PhoneItem } from '@/types/layout';
-import { accents, Button, closeSheet, openSheet, Sheet, showToast, Text } from '@/components/ui';
+import { accents, Button, closeSheet, offerUndo, openSheet, Sheet, Text } from '@/components/ui';
 import { PowerSwitch } from '@/features/accessories/common/power-row';
 import { StateHeader } from '@/features/accessories/common/state-header';
 import { posed } from '@/features/accessories/look-of';
@@ -42,7 +42,7 @@ export function GroupSheet({ group, item }: Props): ReactNode {
 
   function remove(): void {
     closeSheet();
-    showToast(t('toast.removed', { name: group.name }), { label: t('common.undo'), onPress: deleteLightGroup(item) });
+    offerUndo(group.name, deleteLightGroup(item));
   }
 
   return (

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useFonts } from 'expo-font';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { fonts, SheetHost, ToastHost } from '@/components/ui';
+import { fonts, KitRoot, SheetHost, ToastHost } from '@/components/ui';
 import { CameraViewer } from '@/features/accessories/types/camera/camera-viewer';
 import { StatusScreen } from '@/features/onboarding/status-screen';
 import { DeviceEffects } from './device-effects';
@@ -21,13 +20,13 @@ export function App(): ReactNode {
     return null;
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <KitRoot>
       <DeviceEffects />
       <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <Surface><StatusScreen status="crashed" onRetry={resetErrorBoundary} /></Surface>}>
         <SheetHost>{started ? <Screens /> : <Surface><StatusScreen status="noDriver" /></Surface>}</SheetHost>
         <CameraViewer />
       </ErrorBoundary>
       <ToastHost />
-    </SafeAreaProvider>
+    </KitRoot>
   );
 }

@@ -1,5 +1,5 @@
 import type { HomeChange, HomeGateway } from '@/lib/home/home-gateway';
-import type { Accessory } from '@/types/accessory';
+import type { Accessory, Unsupported } from '@/types/accessory';
 import type { HomeRef, Scene } from '@/types/home';
 import { create } from 'zustand';
 import { useForeground } from '@/lib/foreground';
@@ -21,11 +21,11 @@ const RETRY_MS = 60_000;
 const REFRESH_ALL_MS = 10 * 60_000;
 
 /** What the active home holds. The accessories' values here are the cache's: screens take live ones. */
-type Contents = { home?: HomeRef; accessories: Accessory[]; scenes: Scene[]; unsupportedCount: number };
+type Contents = { home?: HomeRef; accessories: Accessory[]; scenes: Scene[]; unsupported: Unsupported[] };
 
-type Connection = Contents & { status: 'loading' | 'denied' | 'failed' | 'ready'; homes: HomeRef[] };
+type Connection = Contents & { status: 'loading' | 'denied' | 'failed' | 'ready'; homes: HomeRef[] } & Partial<Pick<HomeGateway, 'isDemo' | 'Picture'>>;
 
-const nothing: Contents = { home: undefined, accessories: [], scenes: [], unsupportedCount: 0 };
+const nothing: Contents = { home: undefined, accessories: [], scenes: [], unsupported: [] };
 
 export const useConnection = create<Connection>(() => ({ ...nothing, status: 'loading', homes: [] }));
 
@@ -102,6 +102,7 @@ function onHomeChange(change: HomeChange): void {
 /** Opens what is stored, connects once onboarding is done, and keeps the home true from then on. */
 export function startConnection(homeGateway: HomeGateway): void {
   provideGateway(homeGateway);
+  useConnection.setState({ isDemo: homeGateway.isDemo, Picture: homeGateway.Picture });
   observeReports(travelAfterReport);
   openLaunch();
   if (activeHomeId())

@@ -52,7 +52,10 @@ export type Limits = {
 export type Accessory = {
   id: string;
   homeId: string;
+  /** Numbered where two accessories would look the same. */
   name: string;
+  /** As the Home app has it. */
+  plainName: string;
   parentName: string;
   /** Empty where the device has no room. */
   roomName: string;
@@ -63,6 +66,9 @@ export type Accessory = {
   /** Has an entry for each characteristic that the device has. */
   limits: Partial<Record<Characteristic, Limits>>;
 };
+
+/** A service that people would look for, and that has no tile. */
+export type Unsupported = Pick<Accessory, 'id' | 'name' | 'roomName'>;
 
 /** An accessory as screens show it: the confirmed values with the pending ones laid over them. */
 export type LiveAccessory = Accessory & {
@@ -76,4 +82,9 @@ export type LiveAccessory = Accessory & {
 
 export function characteristicsOf(record: Partial<Record<Characteristic, unknown>>): Characteristic[] {
   return Object.keys(record) as Characteristic[];
+}
+
+/** The device's name, which lists show beneath the accessory's where it differs. */
+export function parentLabel({ plainName, parentName }: Accessory): string | undefined {
+  return parentName && parentName !== plainName ? parentName : undefined;
 }

@@ -13,6 +13,7 @@ export const settingsSchema = z.object({
   manualLat: z.optional(z.number()),
   manualLon: z.optional(z.number()),
   manualCityName: z.optional(z.string()),
+  phoneGrouping: z.optional(z.enum(['category', 'room'])),
 });
 
 /** All that is stored outside a home. */

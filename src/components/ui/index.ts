@@ -11,6 +11,7 @@ export { fonts } from './fonts';
 export { Glyph } from './glyph';
 export { gradient } from './gradient';
 export { IconSquare, type IconSquareProps } from './icon-square';
+export { KitRoot } from './kit-root';
 export { SwitchMark } from './marks';
 export { type Action, Banner, Message } from './message';
 export { offerUndo } from './offer-undo';

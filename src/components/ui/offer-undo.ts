@@ -4,5 +4,5 @@ import { showToast } from './toast';
 /** Says that something was removed, with a button that brings it back. */
 export function offerUndo(name: string, undo: () => void): void {
   const { t } = useWording.getState();
-  showToast(t('toast.removed', { name }), { label: t('common.undo'), onPress: undo });
+  showToast(t('common.removed', { name }), { label: t('common.undo'), onPress: undo });
 }

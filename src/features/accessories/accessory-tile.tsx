@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Glyph, IconSquare, openSheet, Text, Touchable } from '@/components/ui';
 import { tick } from '@/lib/haptics';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 import { accessoryTypes } from './accessory-types';
 import { TileFrame } from './common/tile-frame';
 import { useTileMode } from './common/tile-mode';

@@ -6,7 +6,7 @@ import { HomeHeader } from '@/features/home-header/home-header';
 import { WeatherUpdates } from '@/features/info/weather-updates';
 import { useWording } from '@/lib/i18n';
 import { useWidgets } from '@/stores/layout/widget-store';
-import { useWatch } from '@/stores/live/use-watch';
+import { useWatch } from '@/stores/live';
 import { AddSheet } from './components/add-sheet';
 import { ArrangeGrid } from './components/arrange-grid';
 import { FilterChips } from './components/filter-chips';

@@ -3,7 +3,6 @@ import { DiscButton, PageHeader } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { useNavigator } from '@/lib/navigation';
 import { useConnection } from '@/stores/connection-store';
-import { gateway } from '@/stores/gateway';
 import { StorageNotices } from './storage-notices';
 
 /** The top of the dashboard and of the phone's home: the home's name, the screen's buttons, and Settings. */
@@ -11,9 +10,10 @@ export function HomeHeader({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useWording();
   const navigator = useNavigator();
   const name = useConnection(({ home }) => home?.name ?? '');
+  const isDemo = useConnection(connection => connection.isDemo);
   return (
     <>
-      <PageHeader title={name} badge={gateway().isDemo ? t('common.demo') : undefined}>
+      <PageHeader title={name} badge={isDemo ? t('common.demo') : undefined}>
         {children}
         <DiscButton kind="raised" glyph="cog-outline" label={t('settings.title')} onPress={() => navigator.navigate('Settings')} />
       </PageHeader>

@@ -3,7 +3,6 @@ import { accents, Glyph, Page, PageHeader, PageScroll, Row, RowGroup } from '@/c
 import { joined } from '@/features/accessories/common/look';
 import { useWording } from '@/lib/i18n';
 import { chooseHome, useConnection } from '@/stores/connection-store';
-import { gateway } from '@/stores/gateway';
 
 type Props = {
   onBack?: () => void;
@@ -13,7 +12,7 @@ type Props = {
 
 export function HomePickerScreen({ onBack, onStay }: Props): ReactNode {
   const { t } = useWording();
-  const { homes, home: active } = useConnection();
+  const { homes, home: active, isDemo } = useConnection();
   return (
     <Page>
       <PageHeader title={t('homes.title')} onBack={onBack} />
@@ -24,7 +23,7 @@ export function HomePickerScreen({ onBack, onStay }: Props): ReactNode {
               key={homeId}
               aria-label={name}
               title={name}
-              detail={joined(isPrimary && t('homes.primary'), gateway().isDemo && t('common.demo'))}
+              detail={joined(isPrimary && t('homes.primary'), isDemo && t('common.demo'))}
               icon={{ glyph: 'home-variant', accent: isPrimary ? accents.lime : accents.blue }}
               accessory={<Glyph name={homeId === active?.homeId ? 'check' : 'chevron-right'} tone="muted" />}
               onPress={homeId === active?.homeId ? onStay : () => void chooseHome(homeId)}

@@ -1,6 +1,6 @@
 import type { Look } from '@/features/accessories/common/look';
 import type { Wording } from '@/lib/i18n';
-import type { Gesture } from '@/stores/live/commands';
+import type { Gesture } from '@/stores/live';
 import type { LiveAccessory, Values } from '@/types/accessory';
 import type { LightGroup } from '@/types/layout';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,8 +8,7 @@ import { accents } from '@/components/ui';
 import { glyphFor, joined } from '@/features/accessories/common/look';
 import { powerLook } from '@/features/accessories/common/power-look';
 import { isSilent } from '@/features/accessories/look-of';
-import { sendCommand } from '@/stores/live/commands';
-import { useLiveAccessories } from '@/stores/live/live-store';
+import { sendCommand, useLiveAccessories } from '@/stores/live';
 
 /** The members that the home has now. The stored ones stay, in case they return. */
 export function useMembers(group: LightGroup | undefined): LiveAccessory[] {

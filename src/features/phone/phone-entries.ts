@@ -7,9 +7,9 @@ import type { Scene } from '@/types/home';
 import type { LastKnown, LightGroup, PhoneItem } from '@/types/layout';
 import { accessoryTypes, sections } from '@/features/accessories/accessory-types';
 import { byRoom } from '@/features/accessories/by-room';
-import { tellApart } from '@/features/accessories/tell-apart';
 import { foldText } from '@/lib/text/fold';
 import { lastKnownOf } from '@/stores/layout/placement';
+import { parentLabel } from '@/types/accessory';
 
 /** One row of the phone's lists. */
 export type PhoneEntry = PhoneTarget & {
@@ -25,9 +25,8 @@ export const entryKey = ({ targetType, targetId }: PhoneTarget): string => `${ta
 
 /** Every accessory and scene of the home. */
 export function homeEntries(accessories: Accessory[], scenes: Scene[]): PhoneEntry[] {
-  const labels = tellApart(accessories);
   return [
-    ...accessories.map((accessory): PhoneEntry => ({ targetType: 'accessory', targetId: accessory.id, lastKnown: lastKnownOf(accessory), title: accessory.name, ...labels.get(accessory.id) })),
+    ...accessories.map((accessory): PhoneEntry => ({ targetType: 'accessory', targetId: accessory.id, lastKnown: lastKnownOf(accessory), title: accessory.name, parent: parentLabel(accessory) })),
     ...scenes.map(({ id, name }): PhoneEntry => ({ targetType: 'scene', targetId: id, lastKnown: { name, roomName: '' }, title: name })),
   ];
 }

@@ -5,7 +5,7 @@ import { HomeHeader } from '@/features/home-header/home-header';
 import { useWording } from '@/lib/i18n';
 import { useNavigator } from '@/lib/navigation';
 import { useLightGroups, usePhoneItems } from '@/stores/layout/phone-store';
-import { useWatch } from '@/stores/live/use-watch';
+import { useWatch } from '@/stores/live';
 import { GroupEditorSheet } from './components/group-editor-sheet';
 import { GroupedList } from './components/grouped-list';
 import { addedEntries } from './phone-entries';

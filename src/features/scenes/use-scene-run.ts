@@ -5,7 +5,7 @@ import { glyphFor } from '@/features/accessories/common/look';
 import { tick } from '@/lib/haptics';
 import { useWording } from '@/lib/i18n';
 import { sceneIconKey } from '@/lib/icons/scene-icon';
-import { runScene } from '@/stores/live/commands';
+import { runScene } from '@/stores/live';
 
 const RESULT_SHOWN_MS = 3000;
 

@@ -21,7 +21,7 @@ export function AccessoryEditor({ accessory, initial, renderStates, onSave }: Pr
       inHomeApp
       initial={initial}
       ownName={name}
-      subject={variant === 'outlet' || variant === 'window' ? variant : category}
+      usualIcons={accessoryTypes[category].icons(variant)}
       room={roomName}
       renderPreview={draft => renderStates(states, draft.customName ?? name, draft.iconKey)}
       onSave={onSave}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { IconSubject } from '@/lib/icons/suggest';
 import type { Widget } from '@/types/layout';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -23,7 +22,7 @@ type Props = {
   ownName: string;
   /** The Home app knows it by `ownName`. */
   inHomeApp?: boolean;
-  subject: IconSubject;
+  usualIcons: string[];
   room?: string;
   renderPreview: (draft: Draft) => ReactNode;
   /** Choices that only this kind of widget has. */
@@ -33,7 +32,7 @@ type Props = {
 };
 
 /** The one editor of names and icons, for every widget and for the phone. */
-export function EditorSheet({ initial, ownName, inHomeApp, subject, room = '', renderPreview, renderOptions, isComplete, onSave }: Props): ReactNode {
+export function EditorSheet({ initial, ownName, inHomeApp, usualIcons, room = '', renderPreview, renderOptions, isComplete, onSave }: Props): ReactNode {
   const { t } = useWording();
   const [text, setText] = useState(initial.customName ?? '');
   const [choices, setChoices] = useState(initial);
@@ -84,7 +83,7 @@ export function EditorSheet({ initial, ownName, inHomeApp, subject, room = '', r
         )}
         <View className="flex-1 gap-2">
           <NameField resettable value={text} onChange={setText} placeholder={ownName} hint={inHomeApp ? t('editor.local', { name: ownName }) : undefined} onSubmit={save} />
-          <IconPicker hints={{ name: draft.customName ?? ownName, room, subject }} value={draft.iconKey} onChange={iconKey => change({ iconKey })} />
+          <IconPicker hints={{ name: draft.customName ?? ownName, room, usual: usualIcons }} value={draft.iconKey} onChange={iconKey => change({ iconKey })} />
         </View>
       </View>
     </Sheet>

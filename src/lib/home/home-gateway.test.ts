@@ -42,7 +42,7 @@ it('files a switch where its owner shows it', async () => {
 });
 
 it('counts a faucet\'s heater as unsupported', async () => {
-  expect(await of({ type: 'D7', linked: [20], parts: [] }, heaterCooler())).toMatchObject({ accessories: [], unsupportedCount: 2 });
+  expect(await of({ type: 'D7', linked: [20], parts: [] }, heaterCooler())).toMatchObject({ accessories: [], unsupported: [{ id: '1.20' }, { id: '1.10' }] });
 });
 
 it('reads a heater-cooler\'s mode 0 as auto, and gives it no target', async () => {

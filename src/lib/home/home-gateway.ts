@@ -1,10 +1,11 @@
 import type { HomeDriver, RawValue } from './driver';
 import type { MappedAccessory, Port } from './map-device';
 import type { SceneRisk } from './scene-risk';
-import type { Accessory, Characteristic, Value, Values } from '@/types/accessory';
+import type { Accessory, Characteristic, Unsupported, Value, Values } from '@/types/accessory';
 import type { HomeRef, Permission, Scene, Snapshot } from '@/types/home';
 import { DriverError } from './driver';
 import { mapDevice } from './map-device';
+import { numberTwins } from './number-twins';
 import { riskOf } from './scene-risk';
 
 export type HomeChange
@@ -15,7 +16,7 @@ export type HomeChange
 export type HomeGateway = Pick<HomeDriver, 'isDemo' | 'connect' | 'Picture'> & {
   /** The primary home comes first. */
   getHomes: () => Promise<HomeRef[]>;
-  getAccessories: (homeId: string) => Promise<{ accessories: Accessory[]; unsupportedCount: number }>;
+  getAccessories: (homeId: string) => Promise<{ accessories: Accessory[]; unsupported: Unsupported[] }>;
   getScenes: (homeId: string) => Promise<Scene[]>;
   /** What a scene would do if it ran now. */
   getSceneActions: (scene: Scene) => Promise<{ accessoryIds: string[]; risks: SceneRisk[] }>;
@@ -77,8 +78,8 @@ export function createHomeGateway(driver: HomeDriver): HomeGateway {
       const mapped = results.flatMap(result => result.mapped);
       mapped.forEach(entry => known.set(entry.accessory.id, entry));
       return {
-        accessories: mapped.map(entry => entry.accessory),
-        unsupportedCount: results.reduce((sum, result) => sum + result.unsupportedCount, 0),
+        accessories: numberTwins(mapped.map(entry => entry.accessory)),
+        unsupported: results.flatMap(result => result.unsupported),
       };
     },
 

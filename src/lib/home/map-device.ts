@@ -1,7 +1,7 @@
 import type { Codec } from './codecs';
 import type { RawCharacteristic, RawDevice, RawService } from './driver';
 import type { ServiceKind } from './service-kinds';
-import type { Accessory, Limits } from '@/types/accessory';
+import type { Accessory, Limits, Unsupported } from '@/types/accessory';
 import { codecs } from './codecs';
 import { serviceType, shortType } from './hap-types';
 import { serviceKinds, unsupportedTypes } from './service-kinds';
@@ -32,7 +32,7 @@ function kindOf(service: RawService): ServiceKind | undefined {
 }
 
 /** The accessories of one physical device, and how many of its services we have no tile for. */
-export function mapDevice(homeId: string, device: RawDevice): { mapped: MappedAccessory[]; unsupportedCount: number } {
+export function mapDevice(homeId: string, device: RawDevice): { mapped: MappedAccessory[]; unsupported: Unsupported[] } {
   const { services } = device;
   const parentName = device.name.trim();
 
@@ -41,6 +41,7 @@ export function mapDevice(homeId: string, device: RawDevice): { mapped: MappedAc
       id,
       homeId,
       name: name?.trim() || parentName,
+      plainName: name?.trim() || parentName,
       parentName,
       roomName: device.room?.trim() ?? '',
       category,
@@ -71,6 +72,7 @@ export function mapDevice(homeId: string, device: RawDevice): { mapped: MappedAc
 
   return {
     mapped: [...camera, ...mapped],
-    unsupportedCount: waterHeaters.length + services.filter(service => unsupportedTypes.has(shortType(service.type))).length,
+    unsupported: [...waterHeaters, ...services.filter(service => unsupportedTypes.has(shortType(service.type)))]
+      .map(({ id, name }) => ({ id, name: name?.trim() || parentName, roomName: device.room?.trim() ?? '' })),
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import de from '@/translations/de.json';
-import en from '@/translations/en.json';
+import { de } from '@/translations/de';
+import { en } from '@/translations/en';
 import { applyWording, i18n, useWording } from '.';
 
 const flatten = (tree, prefix = '') => Object.entries(tree).flatMap(([key, value]) => typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`));

@@ -1,4 +1,4 @@
-import type en from '@/translations/en.json';
+import type { en } from '@/translations/en';
 import 'i18next';
 
 declare module 'i18next' {

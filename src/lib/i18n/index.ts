@@ -3,8 +3,8 @@ import type { Settings, TemperatureUnit } from '@/types/settings';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { create } from 'zustand';
-import de from '@/translations/de.json';
-import en from '@/translations/en.json';
+import { de } from '@/translations/de';
+import { en } from '@/translations/en';
 import { formatDegrees } from '../temperature';
 
 /** Each language under its own name. */

@@ -1,13 +1,19 @@
-import type { IconSubject } from './suggest';
 import fc from 'fast-check';
+import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { catalogueIcon } from './catalogue';
-import { subjectIcons } from './subject-icons';
+import { plainIcons } from './plain-icons';
 import { suggestIcons } from './suggest';
 
-const subjects = Object.keys(subjectIcons) as IconSubject[];
+const subjectIcons = {
+  ...Object.fromEntries(Object.entries(accessoryTypes).map(([category, { icons }]) => [category, icons()])),
+  ...plainIcons,
+  outlet: accessoryTypes.switch.icons('outlet'),
+  window: accessoryTypes.curtain.icons('window'),
+};
+const subjects = Object.keys(subjectIcons);
 
-function suggest(name: string, subject: IconSubject, room = '') {
-  return suggestIcons({ name, room, subject }).map(icon => icon.key);
+function suggest(name: string, subject: string, room = '') {
+  return suggestIcons({ name, room, usual: subjectIcons[subject] }).map(icon => icon.key);
 }
 
 it.each<[string, IconSubject, string]>([
@@ -58,7 +64,7 @@ it('always gives eight different icons, with the usual one for the subject among
 });
 
 it('leads with the kind of device for one that is named after its room', () => {
-  const labels = suggestIcons({ name: 'Hall', room: 'Hall', subject: 'thermostat' }).map(icon => icon.label);
+  const labels = suggestIcons({ name: 'Hall', room: 'Hall', usual: subjectIcons.thermostat }).map(icon => icon.label);
   expect(labels[0]).toBe('Thermostat');
   expect(labels.join()).not.toMatch(/pumpkin|halloween/i);
 });

@@ -1,13 +1,12 @@
 import type { CatalogueIcon } from './catalogue';
 import type { RankedIcon } from './rank';
-import type { IconSubject } from './subject-icons';
 import { catalogueIcon } from './catalogue';
 import { isMeaningful, queryWords, rankIcons } from './rank';
-import { subjectIcons } from './subject-icons';
 import { fieldWeights } from './word-index';
 import { wordsOf } from './words';
 
-export type { IconSubject };
+/** `usual` holds the keys that suit the widget's type, the likeliest first. */
+export type IconHints = { name: string; room: string; usual: string[] };
 
 const suggestionCount = 8;
 const mostFromName = 5;
@@ -51,8 +50,8 @@ function fromName(name: string, suited: CatalogueIcon[]): CatalogueIcon[] {
 }
 
 /** Eight icons for a widget: those that its name calls for, then those that suit its kind and its room. */
-export function suggestIcons({ name, room, subject }: { name: string; room: string; subject: IconSubject }): CatalogueIcon[] {
-  const suited = subjectIcons[subject].flatMap(key => catalogueIcon(key) ?? []);
+export function suggestIcons({ name, room, usual }: IconHints): CatalogueIcon[] {
+  const suited = usual.flatMap(key => catalogueIcon(key) ?? []);
   const roomWords = queryWords(room);
   const inRoom = new Set(rankHint(roomWords).map(({ icon }) => icon));
 

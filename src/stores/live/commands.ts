@@ -50,7 +50,8 @@ export function sendCommand(id: string, wanted: Values, gesture: Gesture = 'tap'
   });
 }
 
-export async function runScene(scene: Scene): Promise<'ran' | 'failed' | 'cancelled'> {
+/** `onStart` is called once the scene is past its confirmation. */
+export async function runScene(scene: Scene, onStart?: () => void): Promise<'ran' | 'failed' | 'cancelled'> {
   const name = displayName(scene);
   const inTime = { milliseconds: CONFIRM_TIMEOUT_MS };
   try {
@@ -58,6 +59,7 @@ export async function runScene(scene: Scene): Promise<'ran' | 'failed' | 'cancel
     const { risks, accessoryIds } = await pTimeout(gateway().getSceneActions(scene), inTime);
     if (risks.length > 0 && !await askToConfirm({ kind: 'scene', name, risks }))
       return 'cancelled';
+    onStart?.();
     // A scene's writes raise no events, and one that failed may have run in part.
     const reread = (): void => entriesOf(accessoryIds).forEach(refresh);
     await pTimeout(gateway().runScene(scene.id).finally(reread), inTime).catch((error: unknown) => {

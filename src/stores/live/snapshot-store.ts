@@ -11,26 +11,24 @@ const SNAPSHOT_EVERY_MS = 10_000;
 const SNAPSHOT_TIMEOUT_MS = 20_000;
 
 /** Each camera's last good snapshot, and whether the request after it failed. */
-export const useSnapshots = create<Record<string, { snapshot?: Snapshot; failed: boolean }>>(() => ({}));
+export const useSnapshots = create<Record<string, { snapshot?: Snapshot; failed?: boolean; asking?: boolean }>>(() => ({}));
 
-const asking = new Set<string>();
 const polls = new Map<string, { viewers: number; timer: ReturnType<typeof setInterval> }>();
 
 /** Asks for a picture, unless one is on its way. A failure greys the camera and raises no toast. */
 export async function takeSnapshot(id: string): Promise<void> {
   const entry = entryOf(id);
-  if (!entry || asking.has(id))
+  if (!entry || useSnapshots.getState()[id]?.asking)
     return;
-  asking.add(id);
+  useSnapshots.setState(cameras => ({ [id]: { ...cameras[id], asking: true } }));
   try {
     const snapshot = await pTimeout(gateway().cameraSnapshot(id), { milliseconds: SNAPSHOT_TIMEOUT_MS });
     useSnapshots.setState({ [id]: { snapshot, failed: false } });
     confirmValues(entry, {});
   }
   catch {
-    useSnapshots.setState(cameras => ({ [id]: { ...cameras[id], failed: true } }));
+    useSnapshots.setState(cameras => ({ [id]: { ...cameras[id], failed: true, asking: false } }));
   }
-  asking.delete(id);
 }
 
 /** Takes a snapshot now and every 10 s, until the returned function is called. Viewers of one camera share a timer. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { Confirmation } from '@/stores/live/confirmation-store';
+import type { Confirmation } from '@/stores/live';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { accents, Button, IconSquare, Sheet, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { useConfirmation } from '@/stores/live/confirmation-store';
+import { useConfirmation } from '@/stores/live';
 
 /** Longer than the gap in a double tap, whose second half must not land on Confirm. */
 const ARM_AFTER_MS = 700;

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { IconSquareProps, Tone } from '@/components/ui';
 import type { Wording } from '@/lib/i18n';
 import type { GlyphName } from '@/lib/icons/glyphs';
-import type { LiveAccessory, Values } from '@/types/accessory';
+import type { LiveAccessory, Values, Variant } from '@/types/accessory';
 import { iconForms } from '@/lib/icons/icon-forms';
 
 /** What a tile or row shows for an accessory's state. */
@@ -30,6 +30,8 @@ export type AccessoryType = {
   describe: (accessory: LiveAccessory, wording: Wording) => Look;
   /** Stands for the type in lists that show no state, and so claims none. */
   emblem: IconSquareProps;
+  /** The icon keys that suit it, the likeliest first: at least eight, to fill a row of suggestions. */
+  icons: (variant?: Variant) => string[];
   /** The controls in the detail sheet. */
   Details: ComponentType<ControlProps>;
   /** Controls on the tile or row itself, for the states in which one tap isn't enough. */

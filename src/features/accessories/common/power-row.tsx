@@ -3,7 +3,7 @@ import type { ControlProps } from './look';
 import { View } from 'react-native';
 import { Row } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 
 export function PowerSwitch({ on, onChange }: { on: boolean; onChange: (on: boolean) => void }): ReactNode {
   const { t } = useWording();

@@ -1,5 +1,5 @@
 import { pushSheet } from '@/components/ui';
-import { useConfirmation } from '@/stores/live/confirmation-store';
+import { useConfirmation } from '@/stores/live';
 import { ConfirmSheet } from './confirm-sheet';
 
 /** The sheet outlasts its answer, so that a double tap on Confirm can't reach what lies beneath. */

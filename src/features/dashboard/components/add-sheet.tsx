@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { accents, Button, closeSheet, Heading, Row, Sheet, Text, useGrowingCount } from '@/components/ui';
 import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { byRoom } from '@/features/accessories/by-room';
-import { tellApart } from '@/features/accessories/tell-apart';
 import { useWording } from '@/lib/i18n';
 import { toggled } from '@/lib/toggled';
 import { useConnection } from '@/stores/connection-store';
 import { addWidgets, useWidgets } from '@/stores/layout/widget-store';
+import { parentLabel } from '@/types/accessory';
 import { plainKinds } from '../widget-kinds';
 
 type Addable = Accessory | PlainWidgetKind;
@@ -36,14 +36,12 @@ function useChoices(): Choice[] {
   const { accessories } = useConnection();
   const widgets = useWidgets();
   const shown = new Set(widgets.map(widget => widget.accessoryId ?? widget.kind));
-  const labels = tellApart(accessories);
 
   const rooms = byRoom(accessories.filter(({ id }) => !shown.has(id)), ({ roomName }) => roomName, wording);
   const kinds = (Object.keys(plainKinds) as PlainWidgetKind[]).filter(kind => plainKinds[kind].repeats || !shown.has(kind));
   return [
     ...rooms.flatMap(({ title: room, entries }) => entries.map((pick, index): Choice => {
-      const { title = pick.name, parent } = labels.get(pick.id) ?? {};
-      return { pick, heading: index === 0 ? room : undefined, title, detail: parent, ...accessoryTypes[pick.category].emblem };
+      return { pick, heading: index === 0 ? room : undefined, title: pick.name, detail: parentLabel(pick), ...accessoryTypes[pick.category].emblem };
     })),
     ...kinds.map((pick, index): Choice => ({ pick, heading: index === 0 ? t('add.more') : undefined, title: t(`widget.${pick}`), glyph: plainKinds[pick].glyph, accent: accents.violet })),
   ];
@@ -52,7 +50,7 @@ function useChoices(): Choice[] {
 export function AddSheet({ onAdded }: { onAdded: () => void }): ReactNode {
   const { t } = useWording();
   const choices = useChoices();
-  const unsupportedCount = useConnection(connection => connection.unsupportedCount);
+  const unsupportedCount = useConnection(connection => connection.unsupported.length);
   const [keys, setKeys] = useState<ReadonlySet<string>>(() => new Set());
   const count = useGrowingCount(choices.length, 12, 24);
 

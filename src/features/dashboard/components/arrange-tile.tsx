@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { DiscButton } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { updateWidget } from '@/stores/layout/widget-store';
-import { useLiveAccessories } from '@/stores/live/live-store';
+import { useLiveAccessories } from '@/stores/live';
 import { customizeWidget, removeWithUndo, widgetName } from '../widget-actions';
 import { WidgetTile } from './widget-tile';
 

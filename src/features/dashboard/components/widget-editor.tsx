@@ -9,9 +9,10 @@ import { SceneChoices } from '@/features/scenes/scene-choices';
 import { AccessoryEditor } from '@/features/widget-editor/accessory-editor';
 import { EditorSheet } from '@/features/widget-editor/editor-sheet';
 import { useWording } from '@/lib/i18n';
+import { plainIcons } from '@/lib/icons/plain-icons';
 import { useConnection } from '@/stores/connection-store';
 import { updateWidget } from '@/stores/layout/widget-store';
-import { useLiveAccessories } from '@/stores/live/live-store';
+import { useLiveAccessories } from '@/stores/live';
 import { isWide, plainKinds } from '../widget-kinds';
 
 function Slot({ widget, children }: { widget: Widget; children: ReactNode }): ReactNode {
@@ -49,7 +50,7 @@ export function WidgetEditor({ widget, ownName }: { widget: Widget; ownName: str
     <EditorSheet
       {...shared}
       ownName={ownName}
-      subject={kind}
+      usualIcons={plainIcons[kind]}
       renderPreview={draft => <Slot widget={{ ...widget, ...draft }}><Tile widget={{ ...widget, ...draft }} /></Slot>}
       renderOptions={renderOptions}
       isComplete={draft => kind !== 'scenes' || !hasScenes || draft.sceneIds?.length !== 0}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui';
 import { AccessoryTile } from '@/features/accessories/accessory-tile';
 import { TileFrame } from '@/features/accessories/common/tile-frame';
 import { useWording } from '@/lib/i18n';
-import { useLiveAccessory } from '@/stores/live/live-store';
+import { useLiveAccessory } from '@/stores/live';
 import { customizeWidget, widgetName } from '../widget-actions';
 import { plainKinds } from '../widget-kinds';
 import { RemovedTile } from './removed-tile';

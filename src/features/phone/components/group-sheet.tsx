@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { LiveAccessory } from '@/types/accessory';
 import type { LightGroup, PhoneItem } from '@/types/layout';
 import { accents, Button, closeSheet, offerUndo, openSheet, Sheet, Text } from '@/components/ui';
+import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { PowerSwitch } from '@/features/accessories/common/power-row';
 import { StateHeader } from '@/features/accessories/common/state-header';
 import { posed } from '@/features/accessories/look-of';
@@ -22,7 +23,7 @@ function customize({ group, item }: Props, members: LiveAccessory[]): void {
     <EditorSheet
       initial={{ customName: group.name, iconKey: item.iconKey }}
       ownName={group.name}
-      subject="light"
+      usualIcons={accessoryTypes.light.icons()}
       renderPreview={({ customName = group.name, iconKey }) => <RowPreview name={customName} looks={[lookWhen(true, iconKey), lookWhen(false, iconKey)]} />}
       onSave={({ customName = group.name, iconKey }) => {
         updateLightGroup(group.id, { name: customName });

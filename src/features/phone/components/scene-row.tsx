@@ -10,6 +10,7 @@ import { StateHeader } from '@/features/accessories/common/state-header';
 import { sceneGlyph, useSceneRun } from '@/features/scenes/use-scene-run';
 import { EditorSheet } from '@/features/widget-editor/editor-sheet';
 import { useWording } from '@/lib/i18n';
+import { plainIcons } from '@/lib/icons/plain-icons';
 import { useConnection } from '@/stores/connection-store';
 import { updatePhoneItem } from '@/stores/layout/phone-store';
 import { useMembership } from '../use-membership';
@@ -37,7 +38,7 @@ function customize(scene: Scene, { id, customName, iconKey }: PhoneItem): void {
       inHomeApp
       initial={{ customName, iconKey }}
       ownName={scene.name}
-      subject="scenes"
+      usualIcons={plainIcons.scenes}
       renderPreview={draft => <RowPreview name={draft.customName ?? scene.name} looks={[restingLook(scene, draft.iconKey, useWording.getState())]} />}
       onSave={draft => updatePhoneItem(id, draft)}
     />,

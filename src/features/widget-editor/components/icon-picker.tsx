@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { IconLibrary } from '../icon-library';
-import type { IconSubject } from '@/lib/icons/suggest';
+import type { IconHints } from '@/lib/icons/suggest';
 import { useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, SearchField, Text, useGrowingCount } from '@/components/ui';
@@ -13,17 +13,15 @@ const SUGGESTIONS = 8;
 /** Nobody looks further than this for a match, and one letter has hundreds. */
 const MAX_RESULTS = 24;
 
-export type IconHints = { name: string; room: string; subject: IconSubject };
-
 type Props = { hints: IconHints; value: string | undefined; onChange: (key: string | undefined) => void };
 type ListProps = Props & { library: IconLibrary };
 
-function Catalogue({ library, hints: { name, room, subject }, value, onChange }: ListProps): ReactNode {
+function Catalogue({ library, hints: { name, room, usual }, value, onChange }: ListProps): ReactNode {
   const { t } = useWording();
   // The icon in use when the editor opened leads, and picking another moves nothing.
   const [current] = useState(() => library.catalogueIcon(value));
   const typed = useDeferredValue(name);
-  const suggested = [...new Set([current ?? [], library.suggestIcons({ name: typed, room, subject })].flat())].slice(0, SUGGESTIONS);
+  const suggested = [...new Set([current ?? [], library.suggestIcons({ name: typed, room, usual })].flat())].slice(0, SUGGESTIONS);
   const groups = library.iconGroups.slice(0, useGrowingCount(library.iconGroups.length, 0, 1));
   return (
     <>

@@ -3,7 +3,7 @@ import type { ControlProps } from '../../common/look';
 import type { AlarmMode } from '@/types/accessory';
 import { Button, Segmented } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 import { alarmGlyphs } from './describe-alarm';
 
 const MODES: AlarmMode[] = ['home', 'away', 'night', 'disarmed'];

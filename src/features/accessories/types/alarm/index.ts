@@ -6,6 +6,7 @@ import { describeAlarm } from './describe-alarm';
 export const alarmType: AccessoryType = {
   describe: describeAlarm,
   emblem: { glyph: 'shield-home-outline', accent: accents.red },
+  icons: () => ['home-shield', 'shield', 'alarm-panel', 'siren', 'shield-check', 'night-shield', 'bell', 'motion-sensor'],
   Details: AlarmDetails,
   samples: [{ alarmState: 'away' }, { alarmState: 'disarmed' }],
 };

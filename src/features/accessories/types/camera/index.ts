@@ -6,6 +6,7 @@ import { CameraTile } from './camera-tile';
 export const cameraType: AccessoryType = {
   describe: (_accessory, { t }) => ({ status: t('category.camera'), glyph: 'cctv' }),
   emblem: { glyph: 'cctv', accent: accents.ice },
+  icons: () => ['security-camera', 'video-camera', 'webcam', 'video-doorbell', 'eye', 'door', 'car', 'tree', 'baby'],
   Details: CameraDetails,
   WideTile: CameraTile,
   samples: [{}],

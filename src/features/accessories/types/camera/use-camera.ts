@@ -5,7 +5,7 @@ import { useForeground } from '@/lib/foreground';
 import { useWording } from '@/lib/i18n';
 import { formatInstant, formatTime } from '@/lib/time/format';
 import { useMinute } from '@/lib/time/minute';
-import { pollSnapshots, useSnapshots } from '@/stores/live/snapshot-store';
+import { pollSnapshots, useSnapshots } from '@/stores/live';
 import { joined } from '../../common/look';
 
 /** The camera's last picture and when it was taken. It is renewed while `visible`, in the foreground. */

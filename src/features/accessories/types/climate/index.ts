@@ -9,6 +9,7 @@ import { ThermostatDetails } from './thermostat-details';
 export const sensorType: AccessoryType = {
   describe: describeSensor,
   emblem: { glyph: 'thermometer', accent: accents.orange },
+  icons: () => ['thermometer', 'humidity', 'indoor-temperature', 'outdoor-temperature', 'water-temperature', 'frost', 'gauge', 'water-drop'],
   Details: Readings,
   samples: [{}],
 };
@@ -16,6 +17,7 @@ export const sensorType: AccessoryType = {
 export const thermostatType: AccessoryType = {
   describe: describeThermostat,
   emblem: { glyph: 'thermostat', accent: accents.orange },
+  icons: () => ['thermostat', 'radiator', 'air-conditioner', 'floor-heating', 'heat-pump', 'flame', 'snowflake', 'wall-thermostat', 'boiler', 'fireplace'],
   Details: ThermostatDetails,
   quick: { applies: accessory => activeSetpoints(accessory).length === 1, Controls: QuickSteps },
   samples: [{ on: true, mode: 'heat', activity: 'heating' }, { on: false, mode: 'off' }],

@@ -4,7 +4,7 @@ import type { Setpoint } from './setpoints';
 import { DiscButton } from '@/components/ui';
 import { tick } from '@/lib/haptics';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 import { activeSetpoints, pressed } from './setpoints';
 
 type Props = ControlProps & { setpoint: Setpoint; direction: 1 | -1; name: string; big?: boolean };

@@ -3,7 +3,7 @@ import type { ControlProps } from '../../common/look';
 import { View } from 'react-native';
 import { Segmented, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 import { Readings } from './readings';
 import { activeSetpoints, modeChoices, modeOf } from './setpoints';
 import { StepButton } from './step-button';

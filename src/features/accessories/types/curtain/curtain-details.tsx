@@ -3,7 +3,7 @@ import type { ControlProps } from '../../common/look';
 import { View } from 'react-native';
 import { accents, Button, DiscButton, Slider } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 import { percent } from '../../common/look';
 import { CurtainPicture } from './curtain-picture';
 

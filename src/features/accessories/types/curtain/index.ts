@@ -6,6 +6,9 @@ import { describeCurtain, headingOf } from './describe-curtain';
 export const curtainType: AccessoryType = {
   describe: describeCurtain,
   emblem: { glyph: 'blinds-horizontal', accent: accents.blue },
+  icons: variant => variant === 'window'
+    ? ['window', 'sash-window', 'shutter', 'sliding-door', 'attic', 'wind', 'balcony', 'greenhouse']
+    : ['curtains', 'roller-blind', 'venetian-blinds', 'vertical-blinds', 'pull-blind', 'shutter', 'awning', 'window'],
   Details: CurtainDetails,
   quick: { applies: accessory => accessory.limits.hold?.writable === true && headingOf(accessory) !== undefined, Controls: QuickStop },
   samples: [{ position: 100 }, { position: 0 }],

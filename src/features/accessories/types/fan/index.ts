@@ -7,6 +7,7 @@ import { speedPercent } from './speed';
 export const fanType: AccessoryType = {
   describe: (accessory, wording) => powerLook(accessory, wording, { accent: accents.green, on: 'fan', off: 'fan', level: speedPercent(accessory) }),
   emblem: { glyph: 'fan', accent: accents.green },
+  icons: () => ['fan', 'ceiling-fan', 'ceiling-fan-light', 'vent', 'air-purifier', 'air-conditioner', 'wind', 'air-filter'],
   Details: FanDetails,
   samples: [{ on: true }, { on: false }],
 };

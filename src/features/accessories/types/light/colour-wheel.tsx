@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Point } from '@/components/ui';
-import type { Gesture } from '@/stores/live/commands';
+import type { Gesture } from '@/stores/live';
 import { colord } from 'colord';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Gesture } from '@/stores/live/commands';
+import type { Gesture } from '@/stores/live';
 import { View } from 'react-native';
 import { Button, Slider } from '@/components/ui';
 import { useWording } from '@/lib/i18n';

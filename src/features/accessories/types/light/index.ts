@@ -12,6 +12,7 @@ export const lightType: AccessoryType = {
     level: accessory.characteristics.brightness,
   }),
   emblem: { glyph: 'lightbulb', accent: accents.amber },
+  icons: () => ['light-bulb', 'ceiling-light', 'floor-lamp', 'table-lamp', 'desk-lamp', 'wall-light', 'light-strip', 'downlight', 'pendant-lights', 'spotlight', 'string-lights', 'chandelier', 'night-light', 'porch-light', 'outdoor-light', 'post-light', 'floodlight', 'vanity-light', 'tube-light'],
   Details: LightDetails,
   samples: [{ on: true }, { on: false }],
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ControlProps } from '../../common/look';
 import { accents, Slider } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 import { PowerRow } from '../../common/power-row';
 import { ColourWheel } from './colour-wheel';
 import { Dimmer } from './dimmer';

@@ -6,6 +6,7 @@ import { LockDetails } from './lock-details';
 export const lockType: AccessoryType = {
   describe: describeLock,
   emblem: { glyph: 'key-variant', accent: accents.violet },
+  icons: () => ['padlock', 'door-lock', 'smart-lock', 'door', 'key', 'house-lock', 'gate', 'sliding-door-lock', 'garage-lock'],
   Details: LockDetails,
   samples: [{ lockState: 'unlocked' }, { lockState: 'locked' }],
 };

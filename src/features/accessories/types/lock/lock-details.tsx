@@ -3,7 +3,7 @@ import type { ControlProps } from '../../common/look';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { sendCommand } from '@/stores/live/commands';
+import { sendCommand } from '@/stores/live';
 
 export function LockDetails({ accessory: { id, characteristics, limits } }: ControlProps): ReactNode {
   const { t } = useWording();

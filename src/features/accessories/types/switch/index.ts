@@ -8,6 +8,9 @@ export const switchType: AccessoryType = {
     ? { accent: accents.lime, on: 'power-plug', off: 'power-plug-outline' }
     : { accent: accents.lime, on: 'toggle-switch', off: 'toggle-switch-off-outline' }),
   emblem: { glyph: 'power', accent: accents.lime },
+  icons: variant => variant === 'outlet'
+    ? ['plug', 'socket-us', 'socket-uk', 'socket-eu', 'table-lamp', 'television', 'charger', 'fan', 'coffee-maker', 'kettle', 'toaster', 'computer', 'washing-machine', 'tumble-dryer', 'string-lights', 'hair-dryer', 'car-charger']
+    : ['light-switch', 'toggle', 'power', 'plug', 'light-bulb', 'fan', 'radiator', 'electricity', 'vent', 'boiler', 'sprinkler', 'fountain'],
   Details: PowerRow,
   samples: [{ on: true }, { on: false }],
 };

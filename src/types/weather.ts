@@ -10,8 +10,9 @@ export const weatherSchema = z.object({
   /** A WMO weather code. */
   weatherCode: z.number(),
   hourlyRainProb: z.array(z.object({ time: instant, pct: z.number() })),
-  sunrise: instant,
-  sunset: instant,
+  /** A polar day or night has neither. */
+  sunrise: z.optional(instant),
+  sunset: z.optional(instant),
 });
 
 export type WeatherCache = z.infer<typeof weatherSchema>;

@@ -1,26 +1,40 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { closeSheet, Row, Sheet, Text } from '@/components/ui';
+import { Linking, Platform, View } from 'react-native';
+import { Button, closeSheet, Row, Sheet, showToast, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import cities from '@/lib/weather/cities.json';
-import { updateSettings, useSettings } from '@/stores/settings-store';
+import { useSettings } from '@/stores/settings-store';
+import { chooseCity, chooseDeviceLocation } from '@/stores/weather-store';
+import { useLocationDenied } from './use-location-denied';
+
+function pick(city: (typeof cities)[number] | 'device'): void {
+  if (city === 'device')
+    chooseDeviceLocation();
+  else
+    chooseCity(city);
+  closeSheet();
+}
 
 export function CitySheet(): ReactNode {
   const { t } = useWording();
   const { locationMode, manualCityName } = useSettings();
-
-  function choose(change: Parameters<typeof updateSettings>[0]): void {
-    updateSettings(change);
-    closeSheet();
-  }
+  const denied = useLocationDenied();
+  const openSettings = (): void => Platform.OS === 'web' ? showToast(t('weather.allowInBrowser')) : void Linking.openSettings();
 
   return (
     <Sheet title={t('settings.location')}>
-      <Text tone="muted">{t('weather.cityHelp')}</Text>
+      <Text tone="muted">{t(denied ? 'weather.deniedHelp' : 'weather.cityHelp')}</Text>
+      {denied && <Button label={t('status.openSettings')} onPress={openSettings} />}
       <View role="radiogroup" aria-label={t('settings.location')} className="-mx-4">
-        <Row role="radio" title={t('settings.deviceLocation')} checked={locationMode === 'device'} onPress={() => choose({ locationMode: 'device' })} />
-        {cities.map(({ name, lat, lon }) => (
-          <Row key={name} role="radio" title={name} checked={locationMode === 'manual' && manualCityName === name} onPress={() => choose({ locationMode: 'manual', manualCityName: name, manualLat: lat, manualLon: lon })} />
+        <Row
+          role="radio"
+          title={t('settings.deviceLocation')}
+          detail={denied ? t('weather.denied') : undefined}
+          checked={locationMode === 'device' && !denied}
+          onPress={denied ? openSettings : () => pick('device')}
+        />
+        {cities.map(city => (
+          <Row key={city.name} role="radio" title={city.name} checked={locationMode === 'manual' && manualCityName === city.name} onPress={() => pick(city)} />
         ))}
       </View>
     </Sheet>

@@ -24,6 +24,7 @@ export function ClockTile({ widget, testID, customize }: PlainTileProps): ReactN
   const { t, locale } = useWording();
   const moment = useMinute();
   const time = formatTime(moment.now, locale, moment);
+  const day = formatInstant(moment.now, locale, { timeZone: moment.timeZone, weekday: 'long', day: 'numeric', month: 'long' });
   return (
     <TileFrame testID={testID} label={joined(widget.customName || t('widget.clock'), time)} hold={customize}>
       <InfoCaption widget={widget} />
@@ -32,7 +33,7 @@ export function ClockTile({ widget, testID, customize }: PlainTileProps): ReactN
         : (
             <View>
               <Text type="numeral" numberOfLines={1} adjustsFontSizeToFit>{time}</Text>
-              <Text type="label" tone="muted">{formatInstant(moment.now, locale, { timeZone: moment.timeZone, weekday: 'long', day: 'numeric', month: 'long' })}</Text>
+              <Text type="label" tone="muted">{day}</Text>
             </View>
           )}
     </TileFrame>

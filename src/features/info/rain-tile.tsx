@@ -7,24 +7,24 @@ import { percent } from '@/features/accessories/common/look';
 import { useWording } from '@/lib/i18n';
 import { formatInstant, hourCycleOf } from '@/lib/time/format';
 import { useMinute } from '@/lib/time/minute';
+import { comingRain } from '@/lib/weather/rain';
 import { WeatherFrame } from './weather-frame';
-
-const HOURS_SHOWN = 6;
-const HOUR_MS = 3_600_000;
 
 function RainBars({ weather }: { weather: WeatherCache }): ReactNode {
   const { t, locale } = useWording();
   const moment = useMinute();
-  const coming = weather.hourlyRainProb.filter(({ time }) => Date.parse(time) + HOUR_MS > moment.now).slice(0, HOURS_SHOWN);
+  const hourOf = (instant: number): string => formatInstant(instant, locale, { timeZone: moment.timeZone, hourCycle: hourCycleOf(moment), hour: 'numeric' });
+  const coming = comingRain(weather, moment.now);
   if (coming.length === 0)
     return <Text type="name">{t('weather.unavailable')}</Text>;
+  // The gaps belong to the bars, so that "20 Uhr" has its column's whole width.
   return (
-    <View className="flex-row items-end gap-2">
-      {coming.map(({ time, pct }) => (
-        <View key={time} className="flex-1 items-center gap-0.5">
-          <Text type="smallStrong">{percent(pct)}</Text>
-          <View className="w-full rounded-md" style={{ height: 4 + pct * 0.52, backgroundColor: accents.blue }} />
-          <Text type="caption" tone="muted" numberOfLines={1}>{formatInstant(Date.parse(time), locale, { timeZone: moment.timeZone, hourCycle: hourCycleOf(moment), hour: 'numeric' })}</Text>
+    <View className="-mx-1 flex-row items-end">
+      {coming.map(({ start, pct }) => (
+        <View key={start} testID="rain-hour" className="flex-1 gap-0.5">
+          <Text type="smallStrong" className="text-center">{percent(pct)}</Text>
+          <View className="mx-1 rounded-md" style={{ height: 4 + pct * 0.52, backgroundColor: accents.blue }} />
+          <Text type="caption" tone="muted" className="text-center">{hourOf(start)}</Text>
         </View>
       ))}
     </View>

@@ -5,13 +5,17 @@ import { View } from 'react-native';
 import { IconSquare, openSheet, Text } from '@/components/ui';
 import { joined } from '@/features/accessories/common/look';
 import { TileFrame } from '@/features/accessories/common/tile-frame';
-import { useTileMode } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
-import { formatTime } from '@/lib/time/format';
 import { useMinute } from '@/lib/time/minute';
-import { useWeather, useWeatherCache } from '@/stores/weather-store';
+import { formatStamp } from '@/lib/time/stamp';
+import { useWeather, useWeatherCache, WEATHER_REFRESH_MS } from '@/stores/weather-store';
 import { CitySheet } from './city-sheet';
 import { InfoCaption } from './info-caption';
+
+/** A reading this old is stamped even online, as when the device never finds its place. */
+const OVERDUE_MS = WEATHER_REFRESH_MS + 5 * 60_000;
+
+const withoutReading = { loading: 'common.loading', needsCity: 'weather.chooseCity', fresh: 'weather.unavailable', stale: 'weather.unavailable' } as const;
 
 type Props = PlainTileProps & { ownName?: string; children: (weather: WeatherCache) => ReactNode };
 
@@ -21,9 +25,7 @@ export function WeatherFrame({ widget, testID, customize, ownName, children }: P
   const moment = useMinute();
   const { status, source } = useWeather();
   const weather = useWeatherCache();
-  const arranging = useTileMode() === 'arranging';
   const needsCity = status === 'needsCity';
-  const stamp = weather && status === 'stale' && t('weather.updated', { time: formatTime(Date.parse(weather.fetchedAt), locale, moment) });
 
   if (!weather || needsCity) {
     return (
@@ -31,16 +33,20 @@ export function WeatherFrame({ widget, testID, customize, ownName, children }: P
         <IconSquare glyph={needsCity ? 'map-marker-outline' : 'cloud-off-outline'} />
         <View className="gap-0.5">
           <InfoCaption widget={widget} ownName={t(widget.kind === 'rain' ? 'widget.rain' : 'widget.weather')} />
-          <Text type="name" tone={needsCity ? 'go' : 'ink'}>{t(needsCity ? 'weather.chooseCity' : status === 'loading' ? 'common.loading' : 'weather.unavailable')}</Text>
+          <Text type="name" tone={needsCity ? 'go' : 'ink'}>{t(withoutReading[status])}</Text>
         </View>
       </TileFrame>
     );
   }
+
+  const fetchedAt = Date.parse(weather.fetchedAt);
+  const old = status === 'stale' || moment.now - fetchedAt > OVERDUE_MS;
+  const stamp = old && t('weather.updated', { time: formatStamp(fetchedAt, locale, moment) });
   return (
     <TileFrame testID={testID} hold={customize}>
-      <View className={`flex-row flex-wrap items-center gap-x-2 ${arranging ? 'pr-24' : 'justify-between'}`}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <InfoCaption widget={widget} ownName={ownName} />
-        <Text type="caption" tone="muted">{joined(source?.isSample && t('weather.sample'), stamp || undefined)}</Text>
+        <Text type="caption" tone="muted" className="shrink">{joined(source?.isSample && t('weather.sample'), stamp)}</Text>
       </View>
       {children(weather)}
     </TileFrame>

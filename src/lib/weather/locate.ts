@@ -3,15 +3,26 @@ import * as Location from 'expo-location';
 
 const toAboutAKilometre = (degrees: number): number => Math.round(degrees * 100) / 100;
 
-/** Asks for permission the first time. `undefined` where it is denied or there is no fix. */
-export async function locateDevice(): Promise<Place | undefined> {
+export type Fix = { place?: Place; denied: boolean };
+
+/** Asks for permission the first time. There is no place where it is denied or the device can't tell. */
+export async function locateDevice(): Promise<Fix> {
   try {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted)
-      return undefined;
+    const { granted, status } = await Location.requestForegroundPermissionsAsync();
+    if (!granted)
+      return { denied: status === Location.PermissionStatus.DENIED };
     const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
-    return { lat: toAboutAKilometre(coords.latitude), lon: toAboutAKilometre(coords.longitude) };
+    return { place: { lat: toAboutAKilometre(coords.latitude), lon: toAboutAKilometre(coords.longitude) }, denied: false };
   }
   catch {
-    return undefined;
+    return { denied: false };
   }
+}
+
+/** Never prompts. `undefined` where the system holds no answer. */
+export async function isLocationDenied(): Promise<boolean | undefined> {
+  const permission = await Location.getForegroundPermissionsAsync().catch(() => undefined);
+  if (!permission || permission.status === Location.PermissionStatus.UNDETERMINED)
+    return undefined;
+  return !permission.granted;
 }

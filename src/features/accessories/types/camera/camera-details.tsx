@@ -6,5 +6,6 @@ import { CameraTile } from './camera-tile';
 
 export function CameraDetails({ accessory }: ControlProps): ReactNode {
   const customization = useCustomization(accessory.id);
-  return <View className="aspect-video"><CameraTile accessory={accessory} name={customization?.customName || accessory.name} iconKey={customization?.iconKey} /></View>;
+  const name = customization?.customName || accessory.name;
+  return <View className="aspect-video"><CameraTile accessory={accessory} name={name} iconKey={customization?.iconKey} /></View>;
 }

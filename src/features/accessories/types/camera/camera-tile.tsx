@@ -19,8 +19,9 @@ export function CameraTile({ accessory, name, iconKey, testID, onCustomize }: Ti
   const [ref, onScreen] = useOnScreen();
   const covered = useViewedCamera() !== null;
   const { snapshot, silent, status } = useCamera(accessory, useTileMode() === 'live' && onScreen && !covered);
+  const hold = onCustomize && { label: t('editor.title'), onPress: onCustomize };
   return (
-    <TileFrame testID={testID} surface="picture" label={joined(name, status)} onPress={() => viewCamera(id)} hold={onCustomize && { label: t('editor.title'), onPress: onCustomize }}>
+    <TileFrame testID={testID} surface="picture" label={joined(name, status)} onPress={() => viewCamera(id)} hold={hold}>
       <View ref={ref} collapsable={false} className={`absolute inset-0 ${silent ? 'opacity-50' : ''}`}>
         <CameraPicture id={id} snapshot={snapshot} fit="cover" />
       </View>

@@ -1,40 +1,67 @@
 import type { ReactNode } from 'react';
 import type { ControlProps } from '../../common/look';
-import { Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { DiscButton, Text, Touchable, usePageMetrics } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { displayName } from '@/stores/layout/customization';
-import { takeSnapshot, useLiveAccessory } from '@/stores/live';
+import { takeSnapshot, useLiveAccessory, useSnapshots } from '@/stores/live';
+import { joined } from '../../common/look';
 import { CameraPicture } from './camera-picture';
 import { useCamera } from './use-camera';
-import { useViewedCamera, viewCamera } from './viewer-store';
+import { closeCameraViewer, useViewedCamera } from './viewer-store';
 
-const close = (): void => viewCamera(null);
+/** Busy from a press until the camera answers. The requests that go out by themselves pass in silence. */
+function useRefresh(id: string): { busy: boolean; refresh: () => void } {
+  const asking = useSnapshots(cameras => cameras[id]?.asking ?? false);
+  const [pressed, setPressed] = useState(false);
+  if (pressed && !asking)
+    setPressed(false);
 
-function FullScreen({ accessory }: ControlProps): ReactNode {
+  function refresh(): void {
+    void takeSnapshot(id);
+    setPressed(true);
+  }
+
+  return { busy: pressed, refresh };
+}
+
+function EnlargedCamera({ accessory }: ControlProps): ReactNode {
   const { t } = useWording();
-  const { top } = useSafeAreaInsets();
   const { side, bottom } = usePageMetrics();
   const { snapshot, status } = useCamera(accessory, true);
+  const { busy, refresh } = useRefresh(accessory.id);
   const name = displayName(accessory);
   return (
-    <Modal aria-label={name} onRequestClose={close} supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}>
+    <View role="dialog" aria-modal aria-label={name} tabIndex={-1} onAccessibilityEscape={closeCameraViewer} className="absolute inset-0 web:outline-none">
       <CameraPicture id={accessory.id} snapshot={snapshot} fit="contain" />
-      <Touchable role="button" aria-label={t('common.dismiss')} onPress={close} className="absolute inset-0" />
-      <View pointerEvents="box-none" className="flex-1 flex-row items-end justify-between gap-3" style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}>
+      <Touchable role="button" aria-label={t('common.dismiss')} onPress={closeCameraViewer} className="absolute inset-0 web:-outline-offset-2" />
+      <View pointerEvents="box-none" className="flex-1 flex-row items-end justify-between gap-3" style={{ paddingBottom: bottom, paddingHorizontal: side }}>
         <View className="pointer-events-none shrink rounded-2xl bg-picture/80 px-4 py-2">
           <Text type="subtitle" tone="onPicture">{name}</Text>
-          <Text tone="onPicture">{status}</Text>
+          <Text tone="onPicture">{joined(status, busy && t('camera.refreshing'))}</Text>
         </View>
-        <DiscButton big kind="primary" glyph="refresh" label={t('camera.refresh')} onPress={() => void takeSnapshot(accessory.id)} />
+        <DiscButton big kind={busy ? 'secondary' : 'primary'} glyph={busy ? 'timer-sand' : 'refresh'} label={t('camera.refresh')} aria-busy={busy} onPress={refresh} />
       </View>
-    </Modal>
+    </View>
   );
 }
 
-/** A snapshot on the whole screen, which any tap closes. */
-export function CameraViewer(): ReactNode {
-  const accessory = useLiveAccessory(useViewedCamera() ?? undefined);
-  return accessory && <FullScreen accessory={accessory} />;
+/** Fills its parent with a snapshot, which any tap closes. It lies over `children`, which screen readers skip meanwhile. */
+export function CameraViewer({ children }: { children?: ReactNode }): ReactNode {
+  const id = useViewedCamera();
+  const accessory = useLiveAccessory(id ?? undefined);
+  const removed = id !== null && !accessory;
+
+  useEffect(() => {
+    if (removed)
+      closeCameraViewer();
+  }, [removed]);
+
+  return (
+    <>
+      {children ? <View aria-hidden={accessory !== undefined} collapsable={false} className="flex-1">{children}</View> : null}
+      {accessory && <EnlargedCamera key={accessory.id} accessory={accessory} />}
+    </>
+  );
 }

@@ -3,8 +3,8 @@ import type { Snapshot } from '@/types/home';
 import { useEffect } from 'react';
 import { useForeground } from '@/lib/foreground';
 import { useWording } from '@/lib/i18n';
-import { formatInstant, formatTime } from '@/lib/time/format';
 import { useMinute } from '@/lib/time/minute';
+import { formatStamp } from '@/lib/time/stamp';
 import { pollSnapshots, useSnapshots } from '@/stores/live';
 import { joined } from '../../common/look';
 
@@ -19,10 +19,5 @@ export function useCamera({ id, reachable }: Accessory, visible: boolean): { sna
   useEffect(() => polling ? pollSnapshots(id) : undefined, [id, polling]);
   if (!snapshot)
     return { silent, status: trouble || t('camera.waiting') };
-
-  // Yesterday's picture must not pass for today's.
-  const dayOf = (instant: number): string => formatInstant(instant, locale, { timeZone: moment.timeZone, day: 'numeric', month: 'short' });
-  const time = formatTime(snapshot.takenAt, locale, moment, 'medium');
-  const day = dayOf(snapshot.takenAt);
-  return { snapshot, silent, status: joined(trouble, day !== dayOf(moment.now) && day, time) };
+  return { snapshot, silent, status: joined(trouble, formatStamp(snapshot.takenAt, locale, moment, 'medium')) };
 }

@@ -1,23 +1,39 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Chip, Text } from '@/components/ui';
+import { accents, Row, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { toggled } from '@/lib/toggled';
 import { useConnection } from '@/stores/connection-store';
 import { MAX_SCENES } from '@/types/layout';
+import { sceneGlyph } from './use-scene-run';
 
-export function SceneChoices({ value, onChange }: { value: string[]; onChange: (sceneIds: string[]) => void }): ReactNode {
+type Props = { value: string[]; knownNames?: Record<string, string>; onChange: (sceneIds: string[]) => void };
+
+/** Every scene of the home, after the picked ones that it no longer has, so that their places can be freed. */
+export function SceneChoices({ value, knownNames, onChange }: Props): ReactNode {
   const { t } = useWording();
   const scenes = useConnection(connection => connection.scenes);
-  // A removed scene is listed while it is picked, so that its place can be freed.
-  const removed = value.filter(id => !scenes.some(scene => scene.id === id)).map(id => ({ id, name: t('state.removed') }));
+  // An unticked one stays listed, or the next row would slide under the finger.
+  const [firstPicked] = useState(value);
+  const removedIds = [...new Set([...firstPicked, ...value])].filter(id => !scenes.some(scene => scene.id === id));
+
+  const choices = [
+    ...removedIds.map(id => ({ id, title: knownNames?.[id] ?? t('category.scene'), detail: t('state.removed'), icon: { glyph: 'link-variant-off' } as const })),
+    ...scenes.map(({ id, name }) => ({ id, title: name, icon: { glyph: sceneGlyph(name), accent: accents.green } })),
+  ];
   return (
     <View>
       <Text type="small" tone="muted">{scenes.length > 0 ? t('scenes.pick', { limit: MAX_SCENES }) : t('scenes.none')}</Text>
-      <View className="flex-row flex-wrap gap-x-2">
-        {[...scenes, ...removed].map(({ id, name }) => {
+      <View className="-mx-4">
+        {choices.map(({ id, ...row }) => {
           const picked = value.includes(id);
-          return <Chip key={id} role="checkbox" label={name} selected={picked} disabled={!picked && value.length >= MAX_SCENES} onPress={() => onChange(toggled(value, id))} />;
+          const full = !picked && value.length >= MAX_SCENES;
+          return (
+            <View key={id} className={full ? 'opacity-40' : ''}>
+              <Row {...row} role="checkbox" checked={picked} disabled={full} onPress={() => onChange(toggled(value, id))} />
+            </View>
+          );
         })}
       </View>
     </View>

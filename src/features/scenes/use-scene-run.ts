@@ -1,6 +1,6 @@
 import type { GlyphName } from '@/lib/icons/glyphs';
 import type { Scene } from '@/types/home';
-import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { glyphFor } from '@/features/accessories/common/look';
 import { tick } from '@/lib/haptics';
 import { useWording } from '@/lib/i18n';
@@ -11,6 +11,28 @@ const RESULT_SHOWN_MS = 3000;
 
 const phaseGlyphs = { running: 'dots-horizontal', ran: 'check', failed: 'alert-circle-outline' } as const;
 
+/** While `asking`, the scene's actions are read and perhaps confirmed, and nothing runs yet. */
+type Run = { phase: 'asking' | keyof typeof phaseGlyphs };
+
+// Kept by scene, because lists reuse their rows and tiles, and a question takes the place of the scene's sheet.
+const useRuns = create<Record<string, Run | undefined>>(() => ({}));
+
+async function runAndShow(scene: Scene): Promise<void> {
+  const current = (): Run | undefined => useRuns.getState()[scene.id];
+  const show = (run: Run | undefined): void => useRuns.setState({ [scene.id]: run });
+  if (current()?.phase === 'asking' || current()?.phase === 'running')
+    return;
+  tick();
+  show({ phase: 'asking' });
+  const result = await runScene(scene, () => show({ phase: 'running' }));
+  if (result === 'cancelled')
+    return show(undefined);
+
+  const ended = { phase: result };
+  show(ended);
+  setTimeout(() => current() === ended && show(undefined), RESULT_SHOWN_MS);
+}
+
 export const sceneGlyph = (name: string, iconKey?: string): GlyphName => glyphFor(iconKey ?? sceneIconKey(name), true, 'creation');
 
 type SceneRun = { run: () => void; failed: boolean; status?: string; glyph?: GlyphName };
@@ -18,22 +40,7 @@ type SceneRun = { run: () => void; failed: boolean; status?: string; glyph?: Gly
 /** Runs a scene, and says for a moment how that went. */
 export function useSceneRun(scene: Scene): SceneRun {
   const { t } = useWording();
-  const [phase, setPhase] = useState<keyof typeof phaseGlyphs>();
-
-  useEffect(() => {
-    if (phase !== 'ran' && phase !== 'failed')
-      return;
-    const timer = setTimeout(setPhase, RESULT_SHOWN_MS, undefined);
-    return () => clearTimeout(timer);
-  }, [phase]);
-
-  function run(): void {
-    if (phase === 'running')
-      return;
-    tick();
-    setPhase('running');
-    void runScene(scene).then(result => setPhase(result === 'cancelled' ? undefined : result));
-  }
-
-  return { run, failed: phase === 'failed', status: phase && t(`scenes.${phase}`), glyph: phase && phaseGlyphs[phase] };
+  const phase = useRuns(runs => runs[scene.id]?.phase);
+  const shown = phase === 'asking' ? undefined : phase;
+  return { run: () => void runAndShow(scene), failed: shown === 'failed', status: shown && t(`scenes.${shown}`), glyph: shown && phaseGlyphs[shown] };
 }

@@ -17,6 +17,8 @@ export function useMembers(group: LightGroup | undefined): LiveAccessory[] {
 
 export const litMembers = (members: LiveAccessory[]): LiveAccessory[] => members.filter(member => !isSilent(member) && member.characteristics.on);
 
+export const canDim = ({ limits }: LiveAccessory): boolean => limits.brightness?.writable === true;
+
 /** A group is on if any member that responds is on. */
 export function describeGroup(members: LiveAccessory[], wording: Wording, iconKey?: string): Look {
   const { t } = wording;
@@ -34,4 +36,12 @@ export function describeGroup(members: LiveAccessory[], wording: Wording, iconKe
 /** Each member gets its own command, so one that fails reverts alone. */
 export function commandAll(members: LiveAccessory[], changes: Values, gesture?: Gesture): void {
   members.forEach(({ id }) => sendCommand(id, changes, gesture));
+}
+
+/** A light that can't dim follows too: off at 0, and on at any other level. */
+export function dimAll(members: LiveAccessory[], brightness: number, gesture: Gesture): void {
+  const on = brightness > 0;
+  const toSwitch = members.filter(member => !canDim(member) && (isSilent(member) || member.characteristics.on !== on));
+  commandAll(members.filter(canDim), { brightness }, gesture);
+  commandAll(toSwitch, { on }, gesture);
 }

@@ -2,12 +2,12 @@ import type { Section } from '@/features/accessories/accessory-types';
 import type { Titled } from '@/features/accessories/by-room';
 import type { Wording } from '@/lib/i18n';
 import type { PhoneTarget } from '@/stores/layout/phone-store';
-import type { Accessory } from '@/types/accessory';
+import type { Accessory, Variant } from '@/types/accessory';
 import type { Scene } from '@/types/home';
 import type { LastKnown, LightGroup, PhoneItem } from '@/types/layout';
+import type { Settings } from '@/types/settings';
 import { accessoryTypes, sections } from '@/features/accessories/accessory-types';
 import { byRoom } from '@/features/accessories/by-room';
-import { foldText } from '@/lib/text/fold';
 import { lastKnownOf } from '@/stores/layout/placement';
 import { parentLabel } from '@/types/accessory';
 
@@ -17,16 +17,24 @@ export type PhoneEntry = PhoneTarget & {
   /** The name in the Home app, numbered where two would look the same. */
   title: string;
   parent?: string;
+  variant?: Variant;
 };
 
-export type Grouping = 'category' | 'room';
+export type Grouping = NonNullable<Settings['phoneGrouping']>;
 
 export const entryKey = ({ targetType, targetId }: PhoneTarget): string => `${targetType}:${targetId}`;
 
 /** Every accessory and scene of the home. */
 export function homeEntries(accessories: Accessory[], scenes: Scene[]): PhoneEntry[] {
   return [
-    ...accessories.map((accessory): PhoneEntry => ({ targetType: 'accessory', targetId: accessory.id, lastKnown: lastKnownOf(accessory), title: accessory.name, parent: parentLabel(accessory) })),
+    ...accessories.map((accessory): PhoneEntry => ({
+      targetType: 'accessory',
+      targetId: accessory.id,
+      lastKnown: lastKnownOf(accessory),
+      title: accessory.name,
+      parent: parentLabel(accessory),
+      variant: accessory.variant,
+    })),
     ...scenes.map(({ id, name }): PhoneEntry => ({ targetType: 'scene', targetId: id, lastKnown: { name, roomName: '' }, title: name })),
   ];
 }
@@ -44,28 +52,14 @@ export function addedEntries(items: PhoneItem[], groups: LightGroup[], all: Phon
   });
 }
 
-const sectionOf = ({ lastKnown: { category } }: PhoneEntry): Section => category ? accessoryTypes[category].section : 'scenes';
+export const sectionOf = ({ lastKnown: { category } }: PhoneEntry): Section => category ? accessoryTypes[category].section : 'scenes';
 
 export function grouped(entries: PhoneEntry[], grouping: Grouping, wording: Wording): Titled<PhoneEntry>[] {
-  const under = (section: Section): Titled<PhoneEntry> => ({ title: wording.t(`section.${section}`), entries: entries.filter(entry => sectionOf(entry) === section) });
+  function under(section: Section): Titled<PhoneEntry> {
+    return { title: wording.t(`section.${section}`), entries: entries.filter(entry => sectionOf(entry) === section) };
+  }
   const lists = grouping === 'category'
     ? sections.map(under)
     : [...byRoom(entries.filter(entry => sectionOf(entry) !== 'scenes'), entry => entry.lastKnown.roomName, wording), under('scenes')];
   return lists.filter(list => list.entries.length > 0);
-}
-
-/** Finds the entries whose name, custom name, room or category holds every word of a query, in any order. Name matches lead. */
-export function createSearch(entries: PhoneEntry[], items: PhoneItem[], { t }: Wording): (query: string) => PhoneEntry[] {
-  const customNames = new Map(items.map(item => [entryKey(item), item.customName]));
-  const index = entries.map((entry) => {
-    const { category, roomName } = entry.lastKnown;
-    const names = foldText(`${entry.title} ${customNames.get(entryKey(entry)) ?? ''}`);
-    return { entry, names, all: `${names} ${foldText([entry.parent, roomName, t(`section.${sectionOf(entry)}`), category && t(`category.${category}`)].join(' '))}` };
-  });
-  return (query) => {
-    const words = foldText(query).split(/\s+/).filter(Boolean);
-    const holdsAll = (text: string): boolean => words.every(word => text.includes(word));
-    const found = words.length > 0 ? index.filter(({ all }) => holdsAll(all)) : [];
-    return [...found.filter(({ names }) => holdsAll(names)), ...found.filter(({ names }) => !holdsAll(names))].map(({ entry }) => entry);
-  };
 }

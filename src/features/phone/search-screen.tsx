@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import { Page, PageHeader, SearchField, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { useNavigator } from '@/lib/navigation';
-import { usePhoneItems } from '@/stores/layout/phone-store';
+import { useLightGroups, usePhoneItems } from '@/stores/layout/phone-store';
 import { EntryList } from './components/entry-list';
-import { createSearch } from './phone-entries';
+import { addedEntries } from './phone-entries';
+import { createSearch } from './search';
 import { useHomeEntries } from './use-home-entries';
 
 export function SearchScreen(): ReactNode {
@@ -14,15 +15,22 @@ export function SearchScreen(): ReactNode {
   const navigator = useNavigator();
   const entries = useHomeEntries();
   const items = usePhoneItems();
-  const search = useMemo(() => createSearch(entries, items, wording), [entries, items, wording]);
-  const [query, setQuery] = useState('');
+  const groups = useLightGroups();
+  const search = useMemo(() => {
+    const groupEntries = addedEntries(items, groups, entries).filter(({ targetType }) => targetType === 'group');
+    return createSearch([...groupEntries, ...entries], items, wording);
+  }, [entries, items, groups, wording]);
+
+  const [text, setText] = useState('');
+  const query = text.trim();
   const found = search(query);
+  const noResults = query !== '' && found.length === 0 ? t('phone.noResults', { query }) : undefined;
   return (
     <Page>
       <PageHeader title={t('phone.search')} onBack={navigator.goBack} />
-      <SearchField onPage autoFocus label={t('phone.search')} placeholder={t('phone.searchPlaceholder')} value={query} onChangeText={setQuery} />
-      {found.length === 0 && <Text role="status" tone="muted" className="p-6 text-center">{query.trim() ? t('phone.noResults', { query: query.trim() }) : t('phone.searchHelp')}</Text>}
-      <EntryList lists={[{ title: t('phone.results', { count: found.length }), entries: found }]} mode="both" showRoom />
+      <SearchField onPage autoFocus label={t('phone.search')} placeholder={t('phone.searchPlaceholder')} value={text} onChangeText={setText} />
+      {found.length === 0 && <Text role="status" tone="muted" className="p-6 text-center">{noResults ?? t('phone.searchHelp')}</Text>}
+      <EntryList lists={[{ title: t('phone.results', { count: found.length }), entries: found }]} listKey={query} mode="both" showRoom />
     </Page>
   );
 }

@@ -43,12 +43,14 @@ export function AccessoryRow({ entry, mode, showRoom }: EntryRowProps): ReactNod
     return <StateRow {...shared} role="checkbox" checked={item !== undefined} onPress={toggle} />;
 
   const { quick } = accessoryTypes[accessory.category];
+  const onCustomize = item && (() => customize(accessory, item));
   return (
     <StateRow
       {...shared}
-      onPress={() => openSheet(<DetailSheet id={id} onCustomize={item && (() => customize(accessory, item))} extraButton={<MembershipButton inSheet entry={entry} />} />)}
+      onPress={() => openSheet(<DetailSheet id={id} onCustomize={onCustomize} extraButton={<MembershipButton inSheet entry={entry} />} />)}
       onAct={changes => sendCommand(id, changes)}
-      trailing={mode === 'both' ? <MembershipButton entry={entry} /> : quick?.applies(accessory) && <quick.Controls accessory={accessory} name={name} />}
+      quickControls={quick?.applies(accessory) && <quick.Controls accessory={accessory} name={name} />}
+      trailing={mode === 'both' && <MembershipButton entry={entry} />}
     />
   );
 }

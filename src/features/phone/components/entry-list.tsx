@@ -1,9 +1,10 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import type { PhoneEntry } from '../phone-entries';
 import type { EntryRowProps } from './row-mode';
 import type { Titled } from '@/features/accessories/by-room';
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { Heading, Row, usePageMetrics } from '@/components/ui';
@@ -33,21 +34,32 @@ const EntryLine = memo(({ heading, last, ...props }: Line & EntryRowProps): Reac
   );
 });
 
-/** Only the rows in sight are drawn, and so only their accessories are kept up to date. */
-export function EntryList({ lists, mode, showRoom }: Omit<EntryRowProps, 'entry'> & { lists: Titled<PhoneEntry>[] }): ReactNode {
+function linesOf({ title, entries }: Titled<PhoneEntry>): Line[] {
+  return entries.map((entry, index) => ({ entry, heading: index === 0 ? title : undefined, last: index === entries.length - 1 }));
+}
+
+type Props = Omit<EntryRowProps, 'entry'> & { lists: Titled<PhoneEntry>[]; listKey: string };
+
+/** Only the rows in sight are drawn, and so only their accessories are kept up to date. A new `listKey` scrolls back to the top. */
+export function EntryList({ lists, listKey, mode, showRoom }: Props): ReactNode {
   const { bottom } = usePageMetrics();
-  const lines = lists.flatMap(({ title, entries }) => entries.map((entry, index): Line => ({ entry, heading: index === 0 ? title : undefined, last: index === entries.length - 1 })));
+  const ref = useRef<FlashListRef<Line>>(null);
+  useLayoutEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  // The gap lies outside the list, so that rows scroll away short of the field above.
   return (
-    <FlashList
-      data={lines}
-      keyExtractor={({ entry }) => entryKey(entry)}
-      getItemType={({ entry }) => entry.targetType}
-      renderItem={({ item }) => <EntryLine {...item} mode={mode} showRoom={showRoom} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingBottom: bottom }}
-    />
+    <View testID="entry-list" className="mt-2 flex-1">
+      <FlashList
+        ref={ref}
+        data={lists.flatMap(linesOf)}
+        keyExtractor={({ entry }) => entryKey(entry)}
+        getItemType={({ entry }) => entry.targetType}
+        renderItem={({ item }) => <EntryLine {...item} mode={mode} showRoom={showRoom} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom: bottom }}
+      />
+    </View>
   );
 }

@@ -1,30 +1,44 @@
 import type { ReactNode } from 'react';
+import type { LightChoice } from './light-choices';
 import type { LightGroup } from '@/types/layout';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Button, closeSheet, Row, Sheet, Text, useGrowingCount } from '@/components/ui';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Button, closeSheet, Sheet, Text } from '@/components/ui';
 import { joined } from '@/features/accessories/common/look';
 import { NameField } from '@/features/widget-editor/components/name-field';
 import { useWording } from '@/lib/i18n';
 import { cleanName, MAX_NAME_LENGTH, nameLength } from '@/lib/text/name';
-import { toggled } from '@/lib/toggled';
-import { createLightGroup, findPhoneItem, updateLightGroup, usePhoneItems } from '@/stores/layout/phone-store';
+import { createLightGroup, updateLightGroup, usePhoneItems } from '@/stores/layout/phone-store';
 import { MIN_GROUP_SIZE } from '@/types/layout';
+import { entryKey } from '../phone-entries';
 import { useHomeEntries } from '../use-home-entries';
+import { LightChoices } from './light-choices';
 
-/** Makes a group, or changes one's name and lights. */
+/** Every light of the home, those on the phone first. */
+function useLights(): LightChoice[] {
+  const items = new Map(usePhoneItems().map(item => [entryKey(item), item]));
+  const lights = useHomeEntries().filter(({ lastKnown }) => lastKnown.category === 'light');
+  return [...lights.filter(light => items.has(entryKey(light))), ...lights.filter(light => !items.has(entryKey(light)))].map(light => ({
+    id: light.targetId,
+    title: items.get(entryKey(light))?.customName || light.title,
+    detail: joined(light.lastKnown.roomName, light.parent),
+  }));
+}
+
+/** Makes a group, or changes one's name and lights. On a phone that lies on its side, the lights get a column of their own. */
 export function GroupEditorSheet({ group }: { group?: LightGroup }): ReactNode {
   const { t } = useWording();
-  const items = usePhoneItems();
-  const allLights = useHomeEntries().filter(({ lastKnown }) => lastKnown.category === 'light');
-  const lights = [...allLights.filter(light => findPhoneItem(items, light)), ...allLights.filter(light => !findPhoneItem(items, light))];
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height && width >= 560;
+  const lights = useLights();
   const [text, setText] = useState(group?.name ?? '');
   const [memberIds, setMemberIds] = useState(group?.memberIds ?? []);
   const [attempted, setAttempted] = useState(false);
-  const count = useGrowingCount(lights.length, 12, 24);
 
   const name = cleanName(text);
-  const tooFew = lights.filter(({ targetId }) => memberIds.includes(targetId)).length < MIN_GROUP_SIZE;
+  const tooFew = lights.filter(({ id }) => memberIds.includes(id)).length < MIN_GROUP_SIZE;
+  const lightsHint = t(lights.length < MIN_GROUP_SIZE ? 'group.tooFewLights' : 'group.needsTwo');
+  const changed = name !== (group?.name ?? '') || memberIds.join() !== (group?.memberIds.join() ?? '');
 
   function save(): void {
     setAttempted(true);
@@ -37,33 +51,23 @@ export function GroupEditorSheet({ group }: { group?: LightGroup }): ReactNode {
     closeSheet();
   }
 
+  const buttons = (
+    <>
+      <Button label={t('common.cancel')} onPress={closeSheet} className="grow" />
+      <Button kind="primary" label={t('common.save')} onPress={save} className="grow" />
+    </>
+  );
   return (
-    <Sheet
-      fill
-      title={t(group ? 'group.edit' : 'group.new')}
-      guarded={name !== (group?.name ?? '') || memberIds.join() !== (group?.memberIds.join() ?? '')}
-      footer={(
-        <>
-          <Button label={t('common.cancel')} onPress={closeSheet} className="flex-1" />
-          <Button kind="primary" label={t('common.save')} onPress={save} className="flex-1" />
-        </>
-      )}
-    >
-      <NameField value={text} onChange={setText} placeholder={t('group.namePlaceholder')} error={attempted && !name ? t('group.needsName') : undefined} />
-      <Text aria-live="polite" type="small" tone={attempted && tooFew ? 'danger' : 'muted'} className="pt-1">{t(lights.length < MIN_GROUP_SIZE ? 'group.tooFewLights' : 'group.needsTwo')}</Text>
-      <View className="-mx-4 flex-1">
-        <ScrollView keyboardShouldPersistTaps="handled">
-          {lights.slice(0, count).map(light => (
-            <Row
-              key={light.targetId}
-              role="checkbox"
-              title={findPhoneItem(items, light)?.customName || light.title}
-              detail={joined(light.lastKnown.roomName, light.parent)}
-              checked={memberIds.includes(light.targetId)}
-              onPress={() => setMemberIds(toggled(memberIds, light.targetId))}
-            />
-          ))}
+    <Sheet fill wide={sideways} title={t(group ? 'group.edit' : 'group.new')} guarded={changed} footer={!sideways && buttons}>
+      <View className={`flex-1 ${sideways ? 'flex-row gap-8' : 'gap-2'}`}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={sideways ? { flex: 1 } : { flexGrow: 0 }} contentContainerClassName="grow gap-1">
+          <NameField value={text} onChange={setText} placeholder={t('group.namePlaceholder')} error={attempted && !name ? t('group.needsName') : undefined} />
+          <Text aria-live="polite" type="small" tone={attempted && tooFew ? 'danger' : 'muted'}>{lightsHint}</Text>
+          {sideways && <View className="mt-auto flex-row flex-wrap gap-3 pt-2">{buttons}</View>}
         </ScrollView>
+        <View className="-mx-4 flex-1">
+          <LightChoices lights={lights} group={group} value={memberIds} onChange={setMemberIds} />
+        </View>
       </View>
     </Sheet>
   );

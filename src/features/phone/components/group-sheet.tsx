@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { Look } from '@/features/accessories/common/look';
 import type { LiveAccessory } from '@/types/accessory';
 import type { LightGroup, PhoneItem } from '@/types/layout';
 import { accents, Button, closeSheet, offerUndo, openSheet, Sheet, Text } from '@/components/ui';
@@ -11,14 +12,16 @@ import { EditorSheet } from '@/features/widget-editor/editor-sheet';
 import { useWording } from '@/lib/i18n';
 import { displayName } from '@/stores/layout/customization';
 import { deleteLightGroup, updateLightGroup, updatePhoneItem } from '@/stores/layout/phone-store';
-import { commandAll, describeGroup, litMembers, useMembers } from '../light-group';
+import { canDim, commandAll, describeGroup, dimAll, litMembers, useMembers } from '../light-group';
 import { GroupEditorSheet } from './group-editor-sheet';
 import { RowPreview } from './row-preview';
 
 type Props = { group: LightGroup; item: PhoneItem };
 
 function customize({ group, item }: Props, members: LiveAccessory[]): void {
-  const lookWhen = (on: boolean, iconKey: string | undefined) => describeGroup(members.map(member => posed(member, { on })), useWording.getState(), iconKey);
+  function lookWhen(on: boolean, iconKey: string | undefined): Look {
+    return describeGroup(members.map(member => posed(member, { on })), useWording.getState(), iconKey);
+  }
   openSheet(
     <EditorSheet
       initial={{ customName: group.name, iconKey: item.iconKey }}
@@ -38,7 +41,7 @@ export function GroupSheet({ group, item }: Props): ReactNode {
   const { t } = wording;
   const members = useMembers(group);
   const look = describeGroup(members, wording, item.iconKey);
-  const dimmable = members.filter(member => member.limits.brightness?.writable);
+  const dimmable = members.filter(canDim);
   const brightest = Math.max(0, ...litMembers(dimmable).map(member => member.characteristics.brightness ?? 0));
 
   function remove(): void {
@@ -59,7 +62,7 @@ export function GroupSheet({ group, item }: Props): ReactNode {
       )}
     >
       <PowerSwitch on={litMembers(members).length > 0} onChange={on => commandAll(members, { on })} />
-      {dimmable.length > 0 && <Dimmer value={brightest} step={1} colour={accents.amber} onChange={(brightness, gesture) => commandAll(dimmable, { brightness }, gesture)} />}
+      {dimmable.length > 0 && <Dimmer value={brightest} step={1} colour={accents.amber} onChange={(level, gesture) => dimAll(members, level, gesture)} />}
       <Text type="note" tone="muted">{members.map(displayName).join(', ')}</Text>
     </Sheet>
   );

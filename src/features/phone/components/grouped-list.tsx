@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { Grouping, PhoneEntry } from '../phone-entries';
+import type { PhoneEntry } from '../phone-entries';
 import type { RowMode } from './row-mode';
-import { useState } from 'react';
 import { Segmented } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
+import { updateSettings, useSettings } from '@/stores/settings-store';
 import { grouped } from '../phone-entries';
 import { EntryList } from './entry-list';
 
@@ -11,12 +11,12 @@ import { EntryList } from './entry-list';
 export function GroupedList({ entries, mode }: { entries: PhoneEntry[]; mode: RowMode }): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const [grouping, setGrouping] = useState<Grouping>('category');
+  const grouping = useSettings(({ phoneGrouping }) => phoneGrouping ?? 'category');
   const segments = (['category', 'room'] as const).map(value => ({ value, label: t(`phone.${value}`) }));
   return (
     <>
-      <Segmented onPage label={t('phone.groupBy')} segments={segments} value={grouping} onChange={setGrouping} />
-      <EntryList key={grouping} lists={grouped(entries, grouping, wording)} mode={mode} showRoom={grouping === 'category'} />
+      <Segmented onPage label={t('phone.groupBy')} segments={segments} value={grouping} onChange={phoneGrouping => updateSettings({ phoneGrouping })} />
+      <EntryList lists={grouped(entries, grouping, wording)} listKey={grouping} mode={mode} showRoom={grouping === 'category'} />
     </>
   );
 }

@@ -67,13 +67,13 @@ function SceneSheet({ scene, entry }: { scene: Scene; entry: PhoneEntry }): Reac
 function PresentSceneRow({ scene, entry, mode }: EntryRowProps & { scene: Scene }): ReactNode {
   const { item, name, toggle, look, run } = useScene(scene, entry);
   const shared = { testID: `scene:${scene.id}`, title: name, look };
+  const showSheet = (): void => openSheet(<SceneSheet scene={scene} entry={entry} />);
   return mode === 'pick'
     ? <StateRow {...shared} role="checkbox" checked={item !== undefined} onPress={toggle} />
-    : <StateRow {...shared} onPress={() => openSheet(<SceneSheet scene={scene} entry={entry} />)} onAct={run} trailing={mode === 'both' && <MembershipButton entry={entry} />} />;
+    : <StateRow {...shared} onPress={showSheet} onAct={run} trailing={mode === 'both' && <MembershipButton entry={entry} />} />;
 }
 
 export function SceneRow(props: EntryRowProps): ReactNode {
   const scene = useConnection(({ scenes }) => scenes.find(({ id }) => id === props.entry.targetId));
-  // The list reuses rows, and one scene's result must not show on the next.
-  return scene ? <PresentSceneRow key={scene.id} scene={scene} {...props} /> : <RemovedRow entry={props.entry} />;
+  return scene ? <PresentSceneRow scene={scene} {...props} /> : <RemovedRow entry={props.entry} />;
 }

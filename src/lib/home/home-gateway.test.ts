@@ -20,7 +20,7 @@ async function rawWrite(blueprint, characteristic, value) {
 
 it('makes an accessory of each service, named after it or else its parent', async () => {
   const { accessories } = await of({ ...outlet(), name: ' USB ' }, fan(), { ...light(), name: '' });
-  expect(accessories.map(({ id, name, category }) => [id, name, category])).toEqual([['1.10', 'USB', 'switch'], ['1.20', 'Parent', 'fan'], ['1.30', 'Parent', 'light']]);
+  expect(accessories.map(({ id, plainName, category }) => [id, plainName, category])).toEqual([['1.10', 'USB', 'switch'], ['1.20', 'Parent', 'fan'], ['1.30', 'Parent', 'light']]);
 });
 
 it('makes one camera of several streams', async () => {

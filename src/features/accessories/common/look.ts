@@ -15,7 +15,7 @@ export type Look = {
   accent?: string;
   glyph: GlyphName;
   /** What a tap does. Without it, a tap opens the details. */
-  action?: { changes: Values; label: string; glyph: GlyphName; lit?: boolean };
+  action?: { changes: Values; label: string; glyph: GlyphName; lit?: boolean; repeats?: boolean };
   /** Only a lock or alarm has this. It keeps its state beside a custom icon. */
   security?: 'secure' | 'open' | 'unsure';
   /** Jammed or triggered: it must catch the eye from across a room. */

@@ -8,7 +8,7 @@ type Style = { accent: string; on: GlyphName; off: GlyphName; level?: number };
 
 /** The look of anything that is on or off, with its level in percent while it is on. */
 export function powerLook({ characteristics: { on }, limits }: Pick<Accessory, 'characteristics' | 'limits'>, { t }: Wording, style: Style): Look {
-  const action = limits.on?.writable ? { changes: { on: !on }, label: t(on ? 'action.turnOff' : 'action.turnOn'), glyph: 'power' as const, lit: on } : undefined;
+  const action = limits.on?.writable ? { changes: { on: !on }, label: t(on ? 'action.turnOff' : 'action.turnOn'), glyph: 'power' as const, lit: on, repeats: true } : undefined;
   if (!on)
     return { status: t(on === false ? 'state.off' : 'state.unknown'), spoken: t(on === false ? 'spoken.off' : 'state.unknown'), glyph: style.off, action };
   return {

@@ -1,9 +1,11 @@
 import { device, light, thermometer } from '../../src/lib/home/stand-in/blueprints';
 import { homeOf } from './support/app';
 import { expect, test } from './support/fixtures';
+import { damagedWords } from './support/text-fit';
 import { longPress } from './support/touch';
 
 const WEATHER = 'home/home/weather';
+const DAY_MS = 24 * 3_600_000;
 const background = (app, key) => expect(app.page.getByTestId(`background:${key}`).filter({ visible: true })).toBeVisible();
 
 async function enterAt(app, time, ...widgets) {
@@ -11,6 +13,19 @@ async function enterAt(app, time, ...widgets) {
   await app.enter([]);
   if (widgets.length > 0)
     await app.add(...widgets);
+}
+
+// Only the app is told, so that the browser can still fetch the parts of it that load late.
+const setOnline = (app, online) => app.page.evaluate((value) => {
+  Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+  dispatchEvent(new Event(value ? 'online' : 'offline'));
+}, online);
+
+async function chooseLocation(app, place) {
+  await app.tap('Settings');
+  await app.tap(/^Weather location/);
+  await app.choose('radio', place);
+  await app.tap('Back');
 }
 
 test.describe('with a location', () => {
@@ -28,6 +43,59 @@ test.describe('with a location', () => {
     await expect(app.sheet.or(app.toast)).toHaveCount(0);
   });
 
+  test('offline for days, the stamp names the day too', async ({ app }) => {
+    await enterAt(app, '2027-01-06T18:59:00Z', 'Weather');
+    await expect(app.widget('weather')).toContainText('12°');
+    await setOnline(app, false);
+    await app.page.clock.fastForward(3 * DAY_MS);
+    await expect(app.widget('weather')).toContainText(/Updated Wed,? 6 Jan, 18:59/);
+    expect(await damagedWords(app.widget('weather'))).toEqual([]);
+  });
+
+  test('offline, a change of place never shows the last place\'s reading', async ({ app }) => {
+    await enterAt(app, '2027-01-06T10:05:00Z', 'Weather');
+    await expect(app.widget('weather')).toContainText('12°');
+    for (const place of ['Oslo', 'Berlin', 'Device location']) {
+      await setOnline(app, false);
+      await chooseLocation(app, place);
+      await expect(app.widget('weather')).toContainText('Weather unavailable');
+      await setOnline(app, true);
+      await expect(app.widget('weather')).toContainText('12°');
+    }
+  });
+
+  test('the rain has six bars all through the night when the clocks go forward', async ({ app }) => {
+    await enterAt(app, '2027-03-27T21:10:00Z', 'Rain');
+    for (let hour = 0; hour < 8; hour++) {
+      await expect(app.page.getByTestId('rain-hour')).toHaveCount(6);
+      await app.page.clock.fastForward('01:00:00');
+    }
+    await expect(app.page.getByTestId('rain-hour')).toHaveText([/%06$/, /%07$/, /%08$/, /%09$/, /%10$/, /%11$/]);
+  });
+
+  test('Auto turns at the place\'s sunset, which in London in January is just after four', async ({ app }) => {
+    await enterAt(app, '2027-01-06T16:00:00Z', 'Weather');
+    await expect(app.widget('weather')).toContainText('12°');
+    await background(app, 'meadow');
+    await app.page.clock.fastForward('15:00');
+    await background(app, 'olive');
+  });
+
+  test.describe('in German, 320 wide', () => {
+    test.use({ screen: { width: 1180, height: 820 } });
+
+    test('the rain\'s hours fit, each on one line', async ({ app }) => {
+      await enterAt(app, '2027-01-06T18:05:00Z', 'Rain');
+      await app.tap('Settings');
+      await app.choose('radio', 'Deutsch');
+      await app.tap('Zurück');
+      await app.page.setViewportSize({ width: 320, height: 820 });
+      await expect(app.text('20 Uhr')).toBeInViewport({ ratio: 1 });
+      await expect.poll(() => damagedWords(app.widget('rain'))).toEqual([]);
+      expect((await app.text('20 Uhr').boundingBox()).height).toBeLessThan(20);
+    });
+  });
+
   test('the weather is fetched every 30 minutes, for a rounded place', async ({ app }) => {
     await enterAt(app, '2027-01-06T10:05:00Z', 'Weather');
     const cache = async () => JSON.parse(await app.stored(WEATHER))?.data;
@@ -40,12 +108,10 @@ test.describe('with a location', () => {
 
   test('offline with no cache the weather is unavailable, until the network returns', async ({ app }) => {
     await app.enter([]);
-    await app.page.waitForResponse(/library/);
-    await app.page.waitForLoadState('networkidle');
-    await app.page.context().setOffline(true);
+    await setOnline(app, false);
     await app.add('Weather');
     await expect(app.widget('weather')).toContainText('Weather unavailable');
-    await app.page.context().setOffline(false);
+    await setOnline(app, true);
     await expect(app.widget('weather')).toContainText('12°');
   });
 });
@@ -57,6 +123,31 @@ test('with location denied, the weather asks for a city', async ({ app }) => {
   await app.choose('radio', 'Oslo');
   await expect(app.widget('weather')).toContainText('12°');
   expect(JSON.parse(await app.stored(WEATHER)).data).toMatchObject({ lat: 59.91, lon: 10.75 });
+});
+
+test('with location denied, the choice of place says so and offers Settings, until it is allowed', async ({ app }) => {
+  await app.enter([]);
+  await app.add('Weather');
+  await app.tap(/Choose a city/);
+  const deviceLocation = app.page.getByRole('radio', { name: /^Device location/ });
+  await expect(deviceLocation).toContainText('Location access is off');
+  await expect(deviceLocation).not.toBeChecked();
+  await app.tap('Open Settings');
+  await expect(app.toast).toContainText('Allow location for this site');
+
+  await app.setForeground(false);
+  await app.page.context().setGeolocation({ latitude: 51.5, longitude: -0.1 });
+  await app.page.context().grantPermissions(['geolocation']);
+  await app.setForeground(true);
+  await expect(deviceLocation).toBeChecked();
+  await expect(app.widget('weather')).toContainText('12°');
+});
+
+test('Auto follows the sun over a chosen city, with no weather widget', async ({ app }) => {
+  await enterAt(app, '2027-01-06T17:00:00Z');
+  await background(app, 'meadow');
+  await chooseLocation(app, 'London');
+  await background(app, 'olive');
 });
 
 test('acceptance 11: on Auto the night colour shows after the cached sunset', async ({ app }) => {
@@ -129,9 +220,10 @@ test('the language and the unit change at once', async ({ app }) => {
 test.describe('in a language that the app lacks', () => {
   test.use({ locale: 'fr-FR' });
 
-  test('the screens are English, and dates are the user\'s', async ({ app }) => {
-    await enterAt(app, '2027-01-06T10:05:00Z', 'Date');
-    await expect(app.widget('date')).toContainText('janvier');
+  test('the screens, the date and the clock are English, in the region\'s order', async ({ app }) => {
+    await enterAt(app, '2027-01-06T15:05:00Z', 'Date', 'Clock');
+    await expect(app.widget('date')).toHaveText('Wednesday6January 2027');
+    await expect(app.widget('clock')).toHaveText(/^15:0\dWednesday,? 6 January$/);
   });
 });
 

@@ -6,6 +6,7 @@ import { getNetworkStateAsync } from 'expo-network';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { recordFault } from '@/lib/faults';
 import { homeKey, openRecord } from '@/lib/storage/record';
 import { isLocationDenied, locateDevice } from '@/lib/weather/locate';
 import { weatherSchema } from '@/types/weather';
@@ -87,12 +88,16 @@ async function devicePlace(): Promise<Place | undefined> {
   return place;
 }
 
+function noteFault(error: unknown): undefined {
+  recordFault('weather', error);
+}
+
 /** Without `weather`, the cache stays as it is. */
 type Outcome = { status: WeatherStatus; weather?: WeatherCache | null };
 
 async function lookUpWeather(): Promise<Outcome> {
   // The state can be unknown, and only `false` means offline.
-  const network = await getNetworkStateAsync().catch(() => undefined);
+  const network = await getNetworkStateAsync().catch(noteFault);
   if (network?.isConnected === false)
     return { status: 'stale' };
   const place = cityOf(useSettings.getState()) ?? await devicePlace();
@@ -103,7 +108,7 @@ async function lookUpWeather(): Promise<Outcome> {
   const usable = cached && isSamePlace(cached, place) ? cached : null;
   if (usable && isRecent(Date.parse(usable.fetchedAt)))
     return { status: 'fresh' };
-  const fetched = await useWeather.getState().source?.fetch(place).catch(() => undefined);
+  const fetched = await useWeather.getState().source?.fetch(place).catch(noteFault);
   return fetched ? { status: 'fresh', weather: fetched } : { status: 'stale', weather: usable };
 }
 

@@ -9,7 +9,7 @@ import { runScene } from '@/stores/live';
 
 const RESULT_SHOWN_MS = 3000;
 
-const phaseGlyphs = { running: 'dots-horizontal', ran: 'check', failed: 'alert-circle-outline' } as const;
+const phaseGlyphs = { running: 'dots-horizontal', ran: 'check', partly: 'alert-circle-outline', failed: 'alert-circle-outline' } as const;
 
 /** While `asking`, the scene's actions are read and perhaps confirmed, and nothing runs yet. */
 type Run = { phase: 'asking' | keyof typeof phaseGlyphs };
@@ -42,5 +42,10 @@ export function useSceneRun(scene: Scene): SceneRun {
   const { t } = useWording();
   const phase = useRuns(runs => runs[scene.id]?.phase);
   const shown = phase === 'asking' ? undefined : phase;
-  return { run: () => void runAndShow(scene), failed: shown === 'failed', status: shown && t(`scenes.${shown}`), glyph: shown && phaseGlyphs[shown] };
+  return {
+    run: () => void runAndShow(scene),
+    failed: shown === 'failed' || shown === 'partly',
+    status: shown && t(`scenes.${shown}`),
+    glyph: shown && phaseGlyphs[shown],
+  };
 }

@@ -9,7 +9,7 @@ const launch = createPersisted(firstLaunch);
 export const useLaunch = launch.use;
 
 export function openLaunch(): void {
-  launch.open(openRecord('launch', launchSchema, firstLaunch));
+  launch.open(openRecord<Launch>('launch', launchSchema, firstLaunch));
 }
 
 export function updateLaunch(change: Partial<Launch>): void {

@@ -1,6 +1,7 @@
+import type { KnownFields } from './known-fields';
 import * as z from 'zod/mini';
 
-export const settingsSchema = z.object({
+export const settingsSchema = z.looseObject({
   backgroundMode: z.enum(['fixed', 'auto']),
   backgroundColor: z.string(),
   dayColor: z.string(),
@@ -17,8 +18,8 @@ export const settingsSchema = z.object({
 });
 
 /** All that is stored outside a home. */
-export const launchSchema = z.object({ onboarded: z.boolean(), activeHomeId: z.optional(z.string()) });
+export const launchSchema = z.looseObject({ onboarded: z.boolean(), activeHomeId: z.optional(z.string()) });
 
-export type Settings = z.infer<typeof settingsSchema>;
-export type Launch = z.infer<typeof launchSchema>;
+export type Settings = KnownFields<z.infer<typeof settingsSchema>>;
+export type Launch = KnownFields<z.infer<typeof launchSchema>>;
 export type TemperatureUnit = Exclude<Settings['temperatureUnit'], 'system'>;

@@ -1,19 +1,27 @@
+import type { Category } from './accessory';
+import type { KnownFields } from './known-fields';
 import * as z from 'zod/mini';
 import { categories } from './accessory';
-
-// Loose objects carry fields that a later release added through a save by this one.
 
 export const MAX_SCENES = 3;
 export const MIN_GROUP_SIZE = 2;
 
 const lastKnown = z.looseObject({ name: z.string(), roomName: z.string(), category: z.optional(z.enum(categories)) });
 
+const customization = {
+  customName: z.optional(z.string()),
+  iconKey: z.optional(z.string()),
+  iconPicked: z.optional(z.boolean()),
+};
+
+/** By id: the names of a widget's scenes or a group's lights, for when the home no longer has them. */
+const knownNames = z.optional(z.record(z.string(), z.string()));
+
 const placed = {
+  ...customization,
   id: z.string(),
   homeId: z.string(),
   sortIndex: z.number(),
-  customName: z.optional(z.string()),
-  iconKey: z.optional(z.string()),
   lastKnown: z.optional(lastKnown),
 };
 
@@ -22,6 +30,7 @@ export const widgetSchema = z.looseObject({
   kind: z.enum(['accessory', 'scenes', 'weather', 'rain', 'clock', 'date']),
   accessoryId: z.optional(z.string()),
   sceneIds: z.array(z.string()).check(z.maxLength(MAX_SCENES)),
+  knownNames,
   pinned: z.boolean(),
   clockStyle: z.optional(z.enum(['digital', 'analogue'])),
   updatedAt: z.string(),
@@ -38,15 +47,28 @@ export const lightGroupSchema = z.looseObject({
   homeId: z.string(),
   name: z.string(),
   memberIds: z.array(z.string()).check(z.minLength(MIN_GROUP_SIZE)),
+  knownNames,
 });
 
-type Fields<T> = { [K in keyof T as string extends K ? never : K]: T[K] };
+/** The name and icon of an accessory or scene that is no longer shown, under its id. */
+export const keptCustomizationSchema = z.looseObject({ id: z.string(), ...customization });
 
 /** What a widget or phone item remembers of its accessory, for when the home no longer has it. */
-export type LastKnown = Fields<z.infer<typeof lastKnown>>;
-export type Widget = Fields<z.infer<typeof widgetSchema>>;
-export type PhoneItem = Fields<z.infer<typeof phoneItemSchema>>;
-export type LightGroup = Fields<z.infer<typeof lightGroupSchema>>;
+export type LastKnown = KnownFields<z.infer<typeof lastKnown>>;
+export type Widget = KnownFields<z.infer<typeof widgetSchema>>;
+export type PhoneItem = KnownFields<z.infer<typeof phoneItemSchema>>;
+export type LightGroup = KnownFields<z.infer<typeof lightGroupSchema>>;
+export type KeptCustomization = KnownFields<z.infer<typeof keptCustomizationSchema>>;
 
-export type Customization = Pick<Widget, 'customName' | 'iconKey'>;
+export type Customization = Omit<KeptCustomization, 'id'>;
 export type PlainWidgetKind = Exclude<Widget['kind'], 'accessory'>;
+
+/** The last-known category, if this release has it. */
+export function categoryOf(known: LastKnown | undefined): Category | undefined {
+  return categories.find(category => category === known?.category);
+}
+
+/** Whether the person chose the icon, "Default icon" included. One that came from the name says so; any other stored icon was chosen. */
+export function hasPickedIcon({ iconKey, iconPicked }: Customization): boolean {
+  return iconPicked ?? iconKey !== undefined;
+}

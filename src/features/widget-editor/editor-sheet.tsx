@@ -1,47 +1,65 @@
 import type { ReactNode } from 'react';
-import type { Widget } from '@/types/layout';
-import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, closeSheet, Sheet, SwitchMark, Text, Touchable, useSheetRoom } from '@/components/ui';
+import type { NameFieldHandle } from './components/name-field';
+import type { Draft } from './use-draft';
+import type { Walk } from './use-walk';
+import type { Accessory } from '@/types/accessory';
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { Button, closeSheet, Sheet } from '@/components/ui';
 import { TileModeContext } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
-import { cleanName, MAX_NAME_LENGTH, nameLength } from '@/lib/text/name';
+import { nameOffers } from '@/lib/text/name-offers';
+import { describeSubject, EditorHeader } from './components/editor-header';
 import { IconPicker } from './components/icon-picker';
 import { NameField } from './components/name-field';
+import { NameOffers } from './components/name-offers';
+import { PinSwitch } from './components/pin-switch';
+import { useDraft } from './use-draft';
+import { useEditorShape } from './use-editor-shape';
 
-/** With less height than this, as above a keyboard, the preview moves beside the fields or gives way. */
-const ROOMY_HEIGHT = 600;
-const TWO_COLUMN_WIDTH = 900;
+type RenderChoices = (draft: Draft, change: (change: Draft) => void) => ReactNode;
 
-/** The pin toggle shows where `pinned` is given. */
-export type Draft = Partial<Pick<Widget, 'customName' | 'iconKey' | 'pinned' | 'sceneIds' | 'clockStyle'>>;
-
-type Props = {
-  initial: Draft;
+/** What is being given a name and an icon. */
+export type Subject = {
   /** The name without a custom one. */
   ownName: string;
-  /** The Home app knows it by `ownName`. */
+  /** The Home app has a name of its own for it. */
   inHomeApp?: boolean;
+  accessory?: Accessory;
   usualIcons: string[];
-  room?: string;
   renderPreview: (draft: Draft) => ReactNode;
-  /** Choices that only this kind of widget has. */
-  renderOptions?: (draft: Draft, change: (change: Draft) => void) => ReactNode;
+  /** A choice that only this kind of widget has. */
+  renderOptions?: RenderChoices;
+  /** A long list of choices, which is then the main content. */
+  renderList?: RenderChoices;
   isComplete?: (draft: Draft) => boolean;
-  onSave: (draft: Draft) => void;
 };
 
-/** The one editor of names and icons, for every widget and for the phone. */
-export function EditorSheet({ initial, ownName, inHomeApp, usualIcons, room = '', renderPreview, renderOptions, isComplete, onSave }: Props): ReactNode {
-  const { t } = useWording();
-  const [text, setText] = useState(initial.customName ?? '');
-  const [choices, setChoices] = useState(initial);
-  const roomy = useSheetRoom() >= ROOMY_HEIGHT;
-  const sideBySide = useWindowDimensions().width >= TWO_COLUMN_WIDTH && !roomy;
+type Props = Subject & { initial: Draft; walk?: Walk; onSave: (draft: Draft) => void };
 
-  const change = (next: Draft): void => setChoices(current => ({ ...current, ...next }));
-  const draft = { ...choices, customName: cleanName(text) || undefined };
-  const valid = nameLength(text) <= MAX_NAME_LENGTH && isComplete?.(draft) !== false;
+/**
+ * The one editor of names and icons, for every widget and for the phone.
+ * The name field stays mounted through Next and every change of shape, since the keyboard would go with it.
+ */
+export function EditorSheet({ initial, walk, onSave, ...subject }: Props): ReactNode {
+  const { t } = useWording();
+  const { ownName, accessory, usualIcons, renderList } = subject;
+  const { text, setText, draft, change, renamed, changed, tooLong } = useDraft(walk?.place, initial, accessory);
+  const { tall, columns, low, slit } = useEditorShape(renderList !== undefined);
+  const nameField = useRef<NameFieldHandle>(null);
+  const [walking, setWalking] = useState(false);
+
+  const valid = !tooLong && subject.isComplete?.(draft) !== false;
+  // An unfinished widget that was left untouched doesn't block the way to the next.
+  const canGoOn = walk?.next !== undefined && (valid || !changed);
+  const room = accessory?.roomName ?? '';
+  const homeName = accessory?.plainName ?? ownName;
+  const description = describeSubject(ownName, accessory);
+
+  useEffect(() => {
+    if (walking)
+      AccessibilityInfo.announceForAccessibility(description);
+  }, [walking, description]);
 
   function save(): void {
     if (!valid)
@@ -50,40 +68,92 @@ export function EditorSheet({ initial, ownName, inHomeApp, usualIcons, room = ''
     closeSheet();
   }
 
-  const options = renderOptions?.(draft, change);
+  function goOn(): void {
+    if (!canGoOn)
+      return;
+    if (changed)
+      onSave(draft);
+    // The icon search starts afresh, so the name field takes its keyboard over. A mouse has just taken the focus away.
+    if (renamed || Keyboard.isVisible())
+      nameField.current?.focus();
+    setWalking(true);
+    walk.next?.();
+  }
+
+  function takeName(name: string): void {
+    setText(name);
+    if (name === ownName)
+      nameField.current?.focus();
+  }
+
+  const buttonClass = low ? '' : 'grow';
+  const buttons = (
+    <>
+      <Button tight={low || walk !== undefined} label={t('common.cancel')} onPress={closeSheet} className={buttonClass} />
+      {walk && <Button tight label={t('editor.next')} disabled={!canGoOn} onPress={goOn} className={buttonClass} />}
+      <Button tight={low || walk !== undefined} kind="primary" label={t('common.save')} disabled={!valid} onPress={save} className={buttonClass} />
+    </>
+  );
+  const pin = draft.pinned !== undefined && (
+    <PinSwitch pinned={draft.pinned} onChange={pinned => change({ pinned })} className={columns && !low ? 'mr-3 w-2/5' : 'w-full'} />
+  );
+  const preview = (
+    <View aria-hidden testID="preview" className="pointer-events-none flex-row justify-center gap-3 rounded-2xl bg-mint p-3">
+      <TileModeContext value="preview">{subject.renderPreview(tooLong ? { ...draft, customName: initial.customName } : draft)}</TileModeContext>
+    </View>
+  );
+  const offers = accessory && <NameOffers key={accessory.id} names={nameOffers(ownName, room)} wrap={columns} onTake={takeName} />;
+  const options = (renderList ?? subject.renderOptions)?.(draft, change);
+  const previewLeads = !renderList && (tall || columns);
+  const returnGoesOn = walking && walk?.next !== undefined;
+
   return (
     <Sheet
       fill
       title={t('editor.title')}
-      wide={sideBySide}
-      guarded={choices !== initial || draft.customName !== initial.customName}
-      footer={(
+      header={<EditorHeader ownName={ownName} accessory={accessory} walk={walk}>{low && buttons}</EditorHeader>}
+      wide={columns}
+      guarded={changed}
+      footer={!low && (
         <>
-          {draft.pinned !== undefined && (
-            <Touchable role="switch" aria-checked={draft.pinned} onPress={() => change({ pinned: !draft.pinned })} className={`min-h-11 flex-row items-center justify-between gap-3 active:opacity-60 ${sideBySide ? 'mr-3 w-96' : 'w-full'}`}>
-              <Text type="label">{t('editor.pin')}</Text>
-              <SwitchMark checked={draft.pinned} />
-            </Touchable>
-          )}
-          <Button label={t('common.cancel')} onPress={closeSheet} className="flex-1" />
-          <Button kind="primary" label={t('common.save')} disabled={!valid} onPress={save} className="flex-1" />
+          {pin}
+          {buttons}
         </>
       )}
     >
-      <View className={`flex-1 ${sideBySide ? 'flex-row gap-6' : 'gap-3'}`}>
-        {(roomy || sideBySide || options) && (
-          <ScrollView keyboardShouldPersistTaps="handled" className={sideBySide ? 'w-96' : 'max-h-1/2'} style={{ flexGrow: 0, flexShrink: 0 }} contentContainerClassName="gap-2">
-            {(roomy || sideBySide) && (
-              <View aria-hidden testID="preview" className="pointer-events-none flex-row justify-center gap-3 rounded-2xl bg-mint p-3">
-                <TileModeContext value="preview">{renderPreview(valid ? draft : choices)}</TileModeContext>
-              </View>
-            )}
-            {options}
-          </ScrollView>
+      <View className={`flex-1 pt-1 ${columns ? 'flex-row gap-6' : 'gap-3'}`}>
+        {!slit && (previewLeads || options) && (
+          <View className={columns ? 'w-2/5' : 'max-h-1/2'}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+              {previewLeads && preview}
+              {options}
+              {columns && offers}
+              {low && pin}
+            </ScrollView>
+          </View>
         )}
-        <View className="flex-1 gap-2">
-          <NameField resettable value={text} onChange={setText} placeholder={ownName} hint={inHomeApp ? t('editor.local', { name: ownName }) : undefined} onSubmit={save} />
-          <IconPicker hints={{ name: draft.customName ?? ownName, room, usual: usualIcons }} value={draft.iconKey} onChange={iconKey => change({ iconKey })} />
+        <View className={`flex-1 ${slit ? 'flex-row gap-4' : 'gap-1'}`}>
+          {renderList && tall && columns && <View className="pb-2">{preview}</View>}
+          <View className={slit ? 'w-2/5' : ''}>
+            <NameField
+              ref={nameField}
+              resettable
+              subjectKey={walk?.place}
+              value={text}
+              onChange={setText}
+              placeholder={ownName}
+              hint={subject.inHomeApp ? t('editor.local', { name: homeName }) : undefined}
+              returnKey={returnGoesOn ? 'next' : 'done'}
+              onSubmit={returnGoesOn ? goOn : save}
+            />
+            {!columns && offers}
+          </View>
+          <IconPicker
+            key={walk?.place}
+            hints={{ name: draft.customName ?? homeName, room, usual: usualIcons }}
+            value={draft.iconKey}
+            onChange={iconKey => change({ iconKey, iconPicked: true })}
+          />
         </View>
       </View>
     </Sheet>

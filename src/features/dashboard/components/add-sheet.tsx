@@ -1,86 +1,120 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import type { GlyphName } from '@/lib/icons/glyphs';
-import type { Accessory } from '@/types/accessory';
-import type { PlainWidgetKind } from '@/types/layout';
-import { memo, useState } from 'react';
+import type { AddLine } from '../add/add-lines';
+import type { Widget } from '@/types/layout';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { accents, Button, closeSheet, Heading, Row, Sheet, Text, useGrowingCount } from '@/components/ui';
-import { accessoryTypes } from '@/features/accessories/accessory-types';
-import { byRoom } from '@/features/accessories/by-room';
+import { Button, Chip, closeSheet, SearchField, Sheet, Text, useSheetRoom } from '@/components/ui';
+import { offerAutoIcons } from '@/features/widget-editor/auto-icon';
+import { PinSwitch } from '@/features/widget-editor/components/pin-switch';
 import { useWording } from '@/lib/i18n';
-import { toggled } from '@/lib/toggled';
 import { useConnection } from '@/stores/connection-store';
-import { addWidgets, useWidgets } from '@/stores/layout/widget-store';
-import { parentLabel } from '@/types/accessory';
-import { plainKinds } from '../widget-kinds';
+import { addWidgets, offerWidgetIcons, useWidgets } from '@/stores/layout/widget-store';
+import { AddLineView } from '../add/add-line-view';
+import { addable, createAddSearch, linesOf } from '../add/add-lines';
 
-type Addable = Accessory | PlainWidgetKind;
-type Choice = { pick: Addable; heading?: string; title: string; detail?: string; glyph: GlyphName; accent?: string };
+/** With less height than this, as above a keyboard, the pin switch shares the buttons' line. */
+const ROOMY_HEIGHT = 500;
 
-const keyOf = (pick: Addable): string => typeof pick === 'string' ? pick : pick.id;
-
-const ChoiceRow = memo(({ choice, checked, onToggle }: { choice: Choice; checked: boolean; onToggle: (key: string) => void }): ReactNode => {
-  const { pick, heading, title, detail, glyph, accent } = choice;
-  return (
-    <>
-      {heading ? <Heading>{heading}</Heading> : null}
-      <Row role="checkbox" title={title} detail={detail} icon={{ glyph, accent }} checked={checked} onPress={() => onToggle(keyOf(pick))} />
-    </>
-  );
-});
-
-/** What can still be added: the accessories by room, then the other widgets. */
-function useChoices(): Choice[] {
+export function AddSheet({ onAdded }: { onAdded: (added: Widget[]) => void }): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const { accessories } = useConnection();
-  const widgets = useWidgets();
-  const shown = new Set(widgets.map(widget => widget.accessoryId ?? widget.kind));
-
-  const rooms = byRoom(accessories.filter(({ id }) => !shown.has(id)), ({ roomName }) => roomName, wording);
-  const kinds = (Object.keys(plainKinds) as PlainWidgetKind[]).filter(kind => plainKinds[kind].repeats || !shown.has(kind));
-  return [
-    ...rooms.flatMap(({ title: room, entries }) => entries.map((pick, index): Choice => {
-      return { pick, heading: index === 0 ? room : undefined, title: pick.name, detail: parentLabel(pick), ...accessoryTypes[pick.category].emblem };
-    })),
-    ...kinds.map((pick, index): Choice => ({ pick, heading: index === 0 ? t('add.more') : undefined, title: t(`widget.${pick}`), glyph: plainKinds[pick].glyph, accent: accents.violet })),
-  ];
-}
-
-export function AddSheet({ onAdded }: { onAdded: () => void }): ReactNode {
-  const { t } = useWording();
-  const choices = useChoices();
-  const unsupportedCount = useConnection(connection => connection.unsupported.length);
+  const roomy = useSheetRoom() >= ROOMY_HEIGHT;
+  const accessories = useConnection(connection => connection.accessories);
+  const unsupported = useConnection(connection => connection.unsupported);
+  // Taken once, so that the rows stay put while the sheet slides away.
+  const [widgets] = useState(useWidgets.getState);
+  const list = useRef<FlashListRef<AddLine>>(null);
+  const [query, setQuery] = useState('');
+  const [pinned, setPinned] = useState(true);
   const [keys, setKeys] = useState<ReadonlySet<string>>(() => new Set());
-  const count = useGrowingCount(choices.length, 12, 24);
 
-  const picks = choices.map(({ pick }) => pick).filter(pick => keys.has(keyOf(pick)));
-  const accessoryKeys = choices.flatMap(({ pick }) => typeof pick === 'string' ? [] : pick.id);
-  const allPicked = accessoryKeys.every(key => keys.has(key));
-  const toggle = (key: string): void => setKeys(current => new Set(toggled([...current], key)));
+  const all = useMemo(() => addable(accessories, unsupported, widgets, wording), [accessories, unsupported, widgets, wording]);
+  const search = useMemo(() => createAddSearch(all, wording), [all, wording]);
+  const searching = query.trim() !== '';
+  const found = useMemo(() => searching ? search(query) : all, [all, query, search, searching]);
+  const lines = useMemo(() => linesOf(found, wording), [found, wording]);
+
+  const pickedAccessories = all.accessories.filter(({ id }) => keys.has(id));
+  const picks = [...pickedAccessories, ...all.kinds.filter(kind => keys.has(kind))];
+  const foundIds = found.accessories.map(({ id }) => id);
+  const allPicked = foundIds.length > 0 && foundIds.every(id => keys.has(id));
+  const isPicked = (line: AddLine): boolean => line.type === 'room' ? line.ids.every(id => keys.has(id)) : keys.has(line.key);
+
+  function pick(changing: string[], picked: boolean): void {
+    setKeys((current) => {
+      const next = new Set(current);
+      changing.forEach(key => picked ? next.add(key) : next.delete(key));
+      return next;
+    });
+  }
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function add(): void {
-    addWidgets(picks);
+    const added = addWidgets(picks, pinned);
+    offerAutoIcons(pickedAccessories, offerWidgetIcons);
     setKeys(new Set());
     closeSheet();
-    onAdded();
+    onAdded(added);
   }
+
+  const nothingFound = searching && lines.length + found.kinds.length === 0;
+  const top = (
+    <View className="gap-2 px-4">
+      <View role="group" aria-label={t('add.more')} className="flex-row flex-wrap gap-x-2">
+        {found.kinds.map(kind => (
+          <Chip key={kind} role="checkbox" label={t(`widget.${kind}`)} selected={keys.has(kind)} onPress={() => pick([kind], !keys.has(kind))} />
+        ))}
+      </View>
+      {nothingFound && <Text role="status" tone="muted" className="p-4 text-center">{t('add.noMatch', { query: query.trim() })}</Text>}
+      {!searching && foundIds.length === 0 && <Text tone="muted">{t('add.nothingLeft')}</Text>}
+    </View>
+  );
 
   return (
     <Sheet
+      fill
       title={t('add.title')}
       guarded={picks.length > 0}
       footer={(
         <>
-          {unsupportedCount > 0 && <Text type="note" tone="muted" className="w-full pb-1">{t('add.unsupported', { count: unsupportedCount })}</Text>}
-          {accessoryKeys.length > 0 && <Button label={t(allPicked ? 'add.selectNone' : 'add.selectAll')} onPress={() => setKeys(new Set(allPicked ? [] : [...keys, ...accessoryKeys]))} className="flex-1" />}
-          <Button kind="primary" label={picks.length > 0 ? t('add.confirmCount', { total: picks.length }) : t('add.confirm')} disabled={picks.length === 0} onPress={add} className="flex-1" />
+          <PinSwitch pinned={pinned} onChange={setPinned} className={roomy ? 'w-full' : 'grow'} />
+          {all.accessories.length > 0 && (
+            <Button
+              label={t(allPicked ? 'add.selectNone' : 'add.selectAll')}
+              disabled={foundIds.length === 0}
+              onPress={() => pick(foundIds, !allPicked)}
+              className="grow"
+            />
+          )}
+          <Button
+            kind="primary"
+            label={picks.length > 0 ? t('add.confirmCount', { total: picks.length }) : t('add.confirm')}
+            disabled={picks.length === 0}
+            onPress={add}
+            className="min-w-28 grow"
+          />
         </>
       )}
     >
-      {accessoryKeys.length === 0 && <Text tone="muted">{t('add.nothingLeft')}</Text>}
-      <View className="-mx-4 -mt-4">
-        {choices.slice(0, count).map(choice => <ChoiceRow key={keyOf(choice.pick)} choice={choice} checked={keys.has(keyOf(choice.pick))} onToggle={toggle} />)}
+      <SearchField label={t('add.search')} value={query} onChangeText={changeQuery} />
+      <View className="-mx-4 flex-1 pt-2">
+        <FlashList
+          ref={list}
+          data={lines}
+          extraData={keys}
+          keyExtractor={line => line.key}
+          getItemType={line => line.type}
+          renderItem={({ item }) => <AddLineView line={item} picked={isPicked(item)} onPick={pick} />}
+          ListHeaderComponent={top}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
       </View>
     </Sheet>
   );

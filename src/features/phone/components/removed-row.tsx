@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import type { PhoneEntry } from '../phone-entries';
-import { Button, DiscButton, Row } from '@/components/ui';
-import { useSuccessor } from '@/features/accessories/use-successor';
+import type { PhoneItem } from '@/types/layout';
+import { Button, DiscButton, openSheet, Row } from '@/components/ui';
+import { ReconnectSheet } from '@/features/widget-editor/reconnect-sheet';
 import { useWording } from '@/lib/i18n';
-import { updatePhoneItem, usePhoneItems } from '@/stores/layout/phone-store';
+import { reconnectPhoneItem } from '@/stores/layout/phone-store';
 import { useMembership } from '../use-membership';
+
+function openReconnect(item: PhoneItem): void {
+  openSheet(<ReconnectSheet lost={item} reconnect={accessory => reconnectPhoneItem(item, accessory)} />);
+}
 
 export function RemovedRow({ entry }: { entry: PhoneEntry }): ReactNode {
   const { t } = useWording();
   const { item, name, toggle } = useMembership(entry);
-  const successor = useSuccessor(entry.lastKnown, usePhoneItems().map(({ targetId }) => targetId));
   return (
     <Row
       testID={`tile:${entry.targetId}`}
@@ -18,7 +22,7 @@ export function RemovedRow({ entry }: { entry: PhoneEntry }): ReactNode {
       icon={{ glyph: 'link-variant-off' }}
       trailing={item && (
         <>
-          {successor && <Button kind="link" label={t('action.reconnect')} onPress={() => updatePhoneItem(item.id, { targetId: successor.id })} />}
+          {item.targetType === 'accessory' && <Button kind="link" label={t('action.reconnect')} onPress={() => openReconnect(item)} />}
           <DiscButton kind="danger" glyph="trash-can-outline" label={`${t('common.delete')}, ${name}`} onPress={toggle} />
         </>
       )}

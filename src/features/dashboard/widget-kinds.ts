@@ -26,10 +26,12 @@ export const plainKinds: Record<PlainWidgetKind, PlainKind> = {
 // A widget's last-known category is its accessory's present one, and outlasts the accessory.
 const typeOf = ({ lastKnown }: Widget) => lastKnown?.category && accessoryTypes[lastKnown.category];
 
+export function sectionOf(widget: Widget): Section {
+  return widget.kind === 'accessory' ? typeOf(widget)?.section ?? 'info' : plainKinds[widget.kind].section;
+}
+
 export function isUnder(filter: Filter, widget: Widget): boolean {
-  if (filter === 'overview')
-    return widget.pinned;
-  return filter === (widget.kind === 'accessory' ? typeOf(widget)?.section ?? 'info' : plainKinds[widget.kind].section);
+  return filter === 'overview' ? widget.pinned : filter === sectionOf(widget);
 }
 
 export function isWide(widget: Widget): boolean {

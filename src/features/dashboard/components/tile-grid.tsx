@@ -1,20 +1,65 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { GridProps } from '../scroll-place';
+import type { GridRowProps } from './grid-row';
 import type { Widget } from '@/types/layout';
-import { View } from 'react-native';
-import { PageScroll, useGrowingCount } from '@/components/ui';
-import { TILE_GAP, useTileWidths } from '../use-tile-widths';
+import { FlashList } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { usePageMetrics } from '@/components/ui';
+import { packRows, rowOf, spanOf } from '../rows';
+import { placeOf } from '../scroll-place';
+import { TILE_GAP, useColumns } from '../use-columns';
+import { GridRow } from './grid-row';
 import { WidgetTile } from './widget-tile';
 
-const TILES_PER_FRAME = 12;
+/** Twice this is drawn beyond the screen, most of it ahead of a scroll. */
+const DRAW_DISTANCE = 250;
 
-export function TileGrid({ widgets, listKey }: { widgets: Widget[]; listKey: string }): ReactNode {
-  const { widthOf, screenful } = useTileWidths();
-  const count = useGrowingCount(widgets.length, screenful, TILES_PER_FRAME, listKey);
+// FlashList would otherwise draw and measure the first screenful two rows at a time.
+const wholeScreenAtOnce = { initialDrawBatchSize: 12 };
+const keepOffset = { disabled: true };
+const rowLayout = { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP } as const;
+
+function Row({ style, ...props }: GridRowProps): ReactNode {
+  return <GridRow {...props} style={[style, rowLayout]} />;
+}
+
+/** The live tiles. Only the rows on and near the screen are mounted, so a large house costs what a small one does. */
+export function TileGrid({ widgets, startAt, onPlace }: GridProps): ReactNode {
+  const listRef = useRef<FlashListRef<Widget[]>>(null);
+  const { count, pitch } = useColumns();
+  const { bottom } = usePageMetrics();
+  const rows = packRows(widgets, count);
+  const [startRow] = useState(() => rowOf(rows, startAt));
+
+  // Rows are reused, but tiles are keyed: none inherits another's touch, fading colour or running scene.
+  function renderRow({ item }: { item: Widget[] }): ReactElement {
+    return <>{item.map(widget => <WidgetTile key={widget.id} widget={widget} width={pitch * spanOf(widget, count) - TILE_GAP} />)}</>;
+  }
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const first = listRef.current?.getFirstVisibleIndex() ?? 0;
+    const { y = 0, height = 0 } = listRef.current?.getLayout(first) ?? {};
+    const mostlyGone = nativeEvent.contentOffset.y > y + height / 2;
+    onPlace(placeOf(nativeEvent, rows, mostlyGone ? first + 1 : first));
+  }
+
   return (
-    <PageScroll listKey={listKey}>
-      <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }}>
-        {widgets.slice(0, count).map(widget => <WidgetTile key={widget.id} widget={widget} width={widthOf(widget)} />)}
-      </View>
-    </PageScroll>
+    <FlashList
+      ref={listRef}
+      testID="tile-grid"
+      data={rows}
+      renderItem={renderRow}
+      CellRendererComponent={Row}
+      initialScrollIndex={startRow > 0 ? startRow : undefined}
+      overrideProps={wholeScreenAtOnce}
+      drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={0}
+      maintainVisibleContentPosition={keepOffset}
+      onScroll={onScroll}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom: bottom - TILE_GAP }}
+    />
   );
 }

@@ -9,9 +9,10 @@ type Stop<T> = { entry: T; accessory?: Accessory };
 
 /** Goes through entries from `startId` on, past those whose accessory is gone. */
 export function useWalk<T extends { id: string }>(entries: T[], startId: string, accessoryIdOf: (entry: T) => string | undefined): [Stop<T>?, Walk?] {
+  const all = useConnection(connection => connection.accessories);
   // Taken once, so that neither a device's report nor a reload of the home disturbs the typing.
   const [stops] = useState(() => {
-    const accessories = new Map(useConnection.getState().accessories.map(accessory => [accessory.id, accessory]));
+    const accessories = new Map(all.map(accessory => [accessory.id, accessory]));
     return entries
       .map((entry): Stop<T> => ({ entry, accessory: accessories.get(accessoryIdOf(entry) ?? '') }))
       .filter(({ entry, accessory }) => accessory !== undefined || accessoryIdOf(entry) === undefined);

@@ -24,7 +24,7 @@ export function AddSheet({ onAdded }: { onAdded: (added: Widget[]) => void }): R
   const accessories = useConnection(connection => connection.accessories);
   const unsupported = useConnection(connection => connection.unsupported);
   // Taken once, so that the rows stay put while the sheet slides away.
-  const [widgets] = useState(useWidgets.getState);
+  const [widgets] = useState(useWidgets());
   const list = useRef<FlashListRef<AddLine>>(null);
   const [query, setQuery] = useState('');
   const [pinned, setPinned] = useState(true);

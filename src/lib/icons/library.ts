@@ -1,5 +1,7 @@
-// All of the icon set that only the picker needs, as one module to load on demand.
-export { catalogueIcon, iconGroups } from './catalogue';
+// All of the icon set that only the picker and new widgets need, as one module to load on demand.
+export { iconGroups } from './catalogue';
 export { iconForName } from './icon-for-name';
-export { prepareIconSearch, searchIcons } from './search';
+export { iconLabel } from './languages';
+export { prepareIcons } from './prepare';
+export { searchIcons } from './search';
 export { suggestIcons } from './suggest';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { allIcons } from './catalogue';
 import everydayQueries from './everyday-queries.test.json';
+import { english, iconLabel, iconLanguages } from './languages';
 import { searchIcons } from './search';
 
-function search(query: string) {
-  return searchIcons(query).map(icon => icon.key);
+function search(query: string, language = 'en') {
+  return searchIcons(query, language);
 }
 
 it.each([
@@ -31,7 +31,7 @@ it.each([
 });
 
 it('ranks lamps first for "lamp"', () => {
-  const labels = searchIcons('lamp').slice(0, 8).map(icon => icon.label);
+  const labels = search('lamp').slice(0, 8).map(key => iconLabel(key, 'en'));
   expect(labels[0]).toBe('Floor lamp');
   expect(labels.filter(label => !/lamp/i.test(label))).toEqual([]);
 });
@@ -48,8 +48,40 @@ it('reads only the start of a pasted page', () => {
   expect(search(`${'sofa '.repeat(100_000)}kettle`)).toEqual(search('sofa'));
 });
 
-it('finds every icon first by its label', () => {
-  expect(allIcons.filter(({ key, label }) => search(label)[0] !== key).map(icon => icon.label)).toEqual([]);
+it.each(Object.entries(iconLanguages))('finds every icon first by its label in %s', (language, { icons }) => {
+  expect(Object.keys(icons).filter(key => search(icons[key].label, language)[0] !== key)).toEqual([]);
+});
+
+describe('in German', () => {
+  it.each([
+    ['Kaffee', 'coffee-maker'],
+    ['Tür', 'door'],
+    ['tuer', 'door'],
+    ['TUR ', 'door'],
+    ['Türen', 'door'],
+    ['kuehlschr', 'fridge'],
+    ['FUSSBODENHEIZUNG', 'floor-heating'],
+    ['Waschmaschiene', 'washing-machine'],
+    ['Steh Lampe', 'floor-lamp'],
+    ['Zisternenpumpe', 'pump'],
+    ['kettle', 'kettle'],
+    ['dishwahser', 'dishwasher'],
+  ])('finds for "%s" first %s', (query, key) => {
+    expect(search(query, 'de')[0]).toBe(key);
+  });
+
+  it('finds doors for "Tür", and no turtle', () => {
+    expect(search('Tür', 'de')).toEqual(expect.arrayContaining(['sliding-door', 'door-lock']));
+    expect(search('Tür', 'de')).not.toContain('turtle');
+  });
+
+  it('finds the compounds that end in a word', () => {
+    expect(search('Lampe', 'de')).toEqual(expect.arrayContaining(['wall-light', 'lava-lamp', 'torch']));
+  });
+
+  it('has every icon in the first five for its English label', () => {
+    expect(Object.keys(english.icons).filter(key => !search(iconLabel(key, 'en'), 'de').slice(0, 5).includes(key))).toEqual([]);
+  });
 });
 
 it('has a fitting icon in the first five for 95% of everyday queries', () => {
@@ -59,7 +91,7 @@ it('has a fitting icon in the first five for 95% of everyday queries', () => {
 });
 
 it('gives the same results whatever the case, accents and spaces', () => {
-  const phrase = fc.constantFrom(...allIcons.flatMap(icon => [icon.label, ...icon.aliases]));
+  const phrase = fc.constantFrom(...Object.values(english.icons).flatMap(icon => [icon.label, ...icon.aliases]));
   const spaces = fc.string({ unit: fc.constantFrom(' ', '\t', '\n', '\u00A0'), minLength: 1 });
   const accent = fc.constantFrom('', '\u0301', '\u0308');
   fc.assert(fc.property(phrase, spaces, accent, (query, gap, mark) => {
@@ -69,8 +101,8 @@ it('gives the same results whatever the case, accents and spaces', () => {
 });
 
 it('takes any text, and lists no icon twice', () => {
-  fc.assert(fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (query) => {
-    const keys = search(query);
+  fc.assert(fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), fc.constantFrom('en', 'de'), (query, language) => {
+    const keys = search(query, language);
     expect(new Set(keys).size).toBe(keys.length);
   }), { seed: 1, numRuns: 500 });
 });

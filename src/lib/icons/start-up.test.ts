@@ -4,6 +4,9 @@ import { sceneIconKey } from './scene-icon';
 jest.mock('./catalogue', () => {
   throw new Error('The catalogue was loaded');
 });
+jest.mock('./languages', () => {
+  throw new Error('The words were loaded');
+});
 jest.mock('minisearch', () => {
   throw new Error('MiniSearch was loaded');
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { accessoryTypes } from '@/features/accessories/accessory-types';
-import { catalogueIcon } from './catalogue';
+import { iconForms } from './icon-forms';
 import { plainIcons } from './plain-icons';
 import { suggestIcons } from './suggest';
 
@@ -12,17 +12,19 @@ const subjectIcons = {
 };
 const subjects = Object.keys(subjectIcons);
 
-function suggest(name: string, subject: string, room = '') {
-  return suggestIcons({ name, room, usual: subjectIcons[subject] }).map(icon => icon.key);
+function suggest(name: string, subject: string, room = '', language = 'en') {
+  return suggestIcons({ name, room, usual: subjectIcons[subject] }, language);
 }
 
-it.each<[string, IconSubject, string]>([
+it.each([
   ['Coffee machine', 'outlet', 'coffee-maker'],
   ['Mum’s old coffee machine 2', 'outlet', 'coffee-maker'],
   ['Kett', 'outlet', 'kettle'],
   ['Fish tank', 'outlet', 'aquarium'],
   ['TV', 'switch', 'television'],
-  ['Study Blind', 'curtain', 'venetian-blinds'],
+  ['Study Blind', 'curtain', 'roller-blind'],
+  ['Xbox', 'outlet', 'game-controller'],
+  ['Kaffeemaschine', 'outlet', 'coffee-maker'],
   ['Hot water', 'switch', 'boiler'],
 ])('for "%s" on a %s, puts %s first', (name, subject, key) => {
   expect(suggest(name, subject, 'Kitchen')[0]).toBe(key);
@@ -30,6 +32,11 @@ it.each<[string, IconSubject, string]>([
 
 it('offers lamps and the sofa for "Sofa Lamp"', () => {
   expect(suggest('Sofa Lamp', 'light', 'Living Room').slice(0, 4)).toEqual(['floor-lamp', 'sofa', 'table-lamp', 'desk-lamp']);
+});
+
+it('reads the name and the room in the app’s language', () => {
+  expect(suggest('Gartentor', 'lock', '', 'de')[0]).toBe('gate');
+  expect(suggest('', 'outlet', 'Küche', 'de')).toEqual(expect.arrayContaining(['plug', 'coffee-maker', 'kettle']));
 });
 
 it('does not offer other machines for "Coffee machine"', () => {
@@ -46,7 +53,7 @@ it.each(['xqzt 2', 'Peter', 'Bo', 'A', 'Ben’s room', '💡'])('treats "%s" as 
 });
 
 it.each(subjects)('with nothing else to go on, offers the icons of a %s', (subject) => {
-  expect(subjectIcons[subject].filter(key => !catalogueIcon(key))).toEqual([]);
+  expect(subjectIcons[subject].filter(key => !iconForms(key))).toEqual([]);
   expect(suggest('', subject, 'Default Room')).toEqual(subjectIcons[subject].slice(0, 8));
 });
 
@@ -64,7 +71,7 @@ it('always gives eight different icons, with the usual one for the subject among
 });
 
 it('leads with the kind of device for one that is named after its room', () => {
-  const labels = suggestIcons({ name: 'Hall', room: 'Hall', usual: subjectIcons.thermostat }).map(icon => icon.label);
-  expect(labels[0]).toBe('Thermostat');
-  expect(labels.join()).not.toMatch(/pumpkin|halloween/i);
+  const keys = suggest('Hall', 'thermostat', 'Hall');
+  expect(keys[0]).toBe('thermostat');
+  expect(keys).not.toContain('pumpkin');
 });

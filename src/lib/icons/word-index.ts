@@ -1,51 +1,32 @@
-import type { SearchOptions, SearchResult } from 'minisearch';
-import type { CatalogueIcon } from './catalogue';
+import type { SearchResult } from 'minisearch';
+import type { IconLanguage, IconWords } from './languages';
+import type { Compound } from './words';
 import MiniSearch from 'minisearch';
-import { allIcons } from './catalogue';
-import { singular, wordsOf } from './words';
+import { spellingsOf, splitCompound, stemmer, wordsOf } from './words';
 
 /** What a match is worth in each field. A whole phrase is indexed without its spaces, so "nightlight" is "night light". */
 export const fieldWeights = { wholeLabel: 10, wholeAlias: 8, label: 6, alias: 4, wholeRelated: 3, related: 2 };
 
 type Field = keyof typeof fieldWeights;
-type IndexedIcon = Record<Field, string> & { id: number };
+type IndexedIcon = Record<Field, string> & { id: string };
 
-/** Scores by position in `allIcons`. */
-export type Scores = Map<number, number>;
+/** Scores by icon key. */
+export type Scores = Map<string, number>;
+
+/** The words of one language. */
+export type WordIndex = {
+  /** Icons that have the word, in the singular or plural, or with `prefix`, a word that starts with it. */
+  lookUp: (word: string, prefix: boolean) => Scores;
+  /** Icons that have a word one slip away: a letter wrong, missing, extra or swapped with the next. */
+  lookUpSlip: (word: string) => Scores;
+  split: (word: string) => Compound | undefined;
+  stem: (word: string) => string;
+  fillers: Set<string>;
+};
 
 const pluralFactor = 0.95;
 const prefixFactor = 0.5;
 const shortestSlip = 3;
-
-let index: MiniSearch<IndexedIcon> | undefined;
-
-function termsOf(phrases: string[]) {
-  const words = phrases.map(wordsOf);
-  const withSingulars = (terms: string[]) => [...new Set([...terms, ...terms.map(singular)])].join(' ');
-  return {
-    whole: withSingulars(words.map(phrase => phrase.join(''))),
-    parts: withSingulars(words.filter(phrase => phrase.length > 1).flat()),
-  };
-}
-
-function toIndexed(icon: CatalogueIcon, id: number): IndexedIcon {
-  const { whole: wholeLabel, parts: label } = termsOf([icon.label]);
-  const { whole: wholeAlias, parts: alias } = termsOf(icon.aliases);
-  const { whole: wholeRelated, parts: related } = termsOf(icon.related);
-  return { id, wholeLabel, label, wholeAlias, alias, wholeRelated, related };
-}
-
-export function wordIndex(): MiniSearch<IndexedIcon> {
-  if (!index) {
-    index = new MiniSearch<IndexedIcon>({
-      fields: Object.keys(fieldWeights),
-      tokenize: text => text.split(' '),
-      processTerm: term => term,
-    });
-    index.addAll(allIcons.map(toIndexed));
-  }
-  return index;
-}
 
 // An icon counts its best match alone. MiniSearch's own score adds them up, which favours icons with many words.
 function scoreResults(results: SearchResult[], closeness: (term: string) => number): Scores {
@@ -59,28 +40,69 @@ function scoreResults(results: SearchResult[], closeness: (term: string) => numb
   return scores;
 }
 
-/** Icons that have the word, in the singular or plural, or with `prefix`, a word that starts with it. */
-export function lookUp(word: string, prefix: boolean): Scores {
-  const stem = singular(word);
-  const options: SearchOptions = { prefix: term => prefix && term === word };
-  return scoreResults(wordIndex().search(stem === word ? word : `${word} ${stem}`, options), (term) => {
-    if (term === word)
-      return 1;
-    return term === stem ? pluralFactor : prefixFactor;
-  });
+function buildIndex({ grammar, icons }: IconLanguage): WordIndex {
+  const stem = stemmer(grammar);
+  const spelled = (phrases: string[]) => phrases.flatMap(phrase => spellingsOf(phrase, grammar));
+  // Stems are marked, so that the very word wins: "Schrank" is a cupboard before it is the stem of "Schranke".
+  const stemTerm = (word: string) => `${stem(word)}~`;
+  const withStems = (terms: string[]) => [...new Set([...terms, ...terms.map(stemTerm)])];
+
+  const phrases = grammar.compounds ? Object.values(icons).flatMap(({ label, aliases, related }) => [label, ...aliases, ...related]) : [];
+  const vocabulary = new Set(spelled(phrases).flat().map(stem));
+  const split = (word: string) => grammar.compounds ? splitCompound(word, part => vocabulary.has(stem(part))) : undefined;
+
+  // A compound's head counts as one of its words, so "Lampe" finds "Stehlampe".
+  function termsOf(texts: string[]) {
+    const spellings = spelled(texts);
+    const heads = spellings.flat().flatMap(word => split(word)?.head ?? []);
+    return {
+      whole: withStems(spellings.map(words => words.join(''))).join(' '),
+      parts: withStems([...spellings.filter(words => words.length > 1).flat(), ...heads]).join(' '),
+    };
+  }
+
+  function toIndexed([id, words]: [string, IconWords]): IndexedIcon {
+    const { whole: wholeLabel, parts: label } = termsOf([words.label]);
+    const { whole: wholeAlias, parts: alias } = termsOf(words.aliases);
+    const { whole: wholeRelated, parts: related } = termsOf(words.related);
+    return { id, wholeLabel, label, wholeAlias, alias, wholeRelated, related };
+  }
+
+  const index = new MiniSearch<IndexedIcon>({ fields: Object.keys(fieldWeights), tokenize: text => text.split(' '), processTerm: term => term });
+  index.addAll(Object.entries(icons).map(toIndexed));
+
+  function lookUp(word: string, prefix: boolean): Scores {
+    const singular = stemTerm(word);
+    const results = index.search(`${word} ${singular}`, { prefix: term => prefix && term === word });
+    return scoreResults(results, (term) => {
+      if (term === word)
+        return 1;
+      return term === singular ? pluralFactor : prefixFactor;
+    });
+  }
+
+  function lookUpSlip(word: string): Scores {
+    if (word.length < shortestSlip)
+      return new Map();
+    // MiniSearch counts a swap as two edits, so each one is spelled out.
+    const swaps = Array.from({ length: word.length - 1 }, (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2));
+    const results = index.search({ queries: [{ queries: [word, stemTerm(word)], fuzzy: 1 }, ...swaps] });
+    return scoreResults(results, (term) => {
+      if (swaps.includes(term))
+        return 0.8;
+      // People seldom get the first letter wrong.
+      return term[0] === word[0] ? 0.7 : 0.4;
+    });
+  }
+
+  return { lookUp, lookUpSlip, split, stem, fillers: new Set(grammar.fillers.flatMap(wordsOf)) };
 }
 
-/** Icons that have a word one slip away: a letter wrong, missing, extra or swapped with the next. */
-export function lookUpSlip(word: string): Scores {
-  if (word.length < shortestSlip)
-    return new Map();
-  // MiniSearch counts a swap as two edits, so each one is spelled out.
-  const swaps = Array.from({ length: word.length - 1 }, (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2));
-  const results = wordIndex().search({ queries: [{ queries: [word, singular(word)], fuzzy: 1 }, ...swaps] });
-  return scoreResults(results, (term) => {
-    if (swaps.includes(term))
-      return 0.8;
-    // People seldom get the first letter wrong.
-    return term[0] === word[0] ? 0.7 : 0.4;
-  });
+const indexes = new Map<IconLanguage, WordIndex>();
+
+/** Built on first use. */
+export function wordIndex(language: IconLanguage): WordIndex {
+  const index = indexes.get(language) ?? buildIndex(language);
+  indexes.set(language, index);
+  return index;
 }

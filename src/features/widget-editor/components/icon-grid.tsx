@@ -1,16 +1,30 @@
 import type { ReactNode } from 'react';
-import type { CatalogueIcon } from '@/lib/icons/catalogue';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Glyph, Heading, Touchable } from '@/components/ui';
 import { iconForms } from '@/lib/icons/icon-forms';
 
-type CellProps = { icon: CatalogueIcon; selected: boolean; onPick: (key: string) => void };
+/** What every grid of the picker shares. */
+export type IconChoice = {
+  columns: number;
+  labelOf: (key: string) => string;
+  selectedKey: string | undefined;
+  onPick: (key: string) => void;
+};
 
-const IconCell = memo(({ icon: { key, label }, selected, onPick }: CellProps): ReactNode => {
-  const forms = iconForms(key);
+type CellProps = Pick<IconChoice, 'columns' | 'onPick'> & { iconKey: string; label: string; selected: boolean };
+
+const IconCell = memo(({ iconKey, label, selected, columns, onPick }: CellProps): ReactNode => {
+  const forms = iconForms(iconKey);
   return forms && (
-    <Touchable role="radio" aria-label={label} aria-checked={selected} onPress={() => onPick(key)} className="h-16 w-1/5 p-1 active:opacity-60 sm:w-1/8">
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => onPick(iconKey)}
+      className="h-16 p-1 active:opacity-60"
+      style={{ width: `${100 / columns}%` }}
+    >
       <Glyph
         name={forms.padlock ? forms.resting : forms.active}
         size={30}
@@ -21,16 +35,24 @@ const IconCell = memo(({ icon: { key, label }, selected, onPick }: CellProps): R
   );
 });
 
-type Props = Pick<CellProps, 'onPick'> & { title: string; icons: CatalogueIcon[]; selectedKey: string | undefined };
+type Props = {
+  title: string;
+  /** A later row of a group, which shows no heading. */
+  continued?: boolean;
+  keys: string[];
+  choice: IconChoice;
+};
 
-export function IconGrid({ title, icons, selectedKey, onPick }: Props): ReactNode {
+export function IconGrid({ title, continued, keys, choice: { columns, labelOf, selectedKey, onPick } }: Props): ReactNode {
   return (
-    <View>
-      <Heading className="px-1 pt-2 pb-1">{title}</Heading>
+    <>
+      {!continued && <Heading className="px-1 pt-2 pb-1">{title}</Heading>}
       <View role="radiogroup" aria-label={title} className="flex-row flex-wrap">
-        {/* eslint-disable-next-line react/no-array-index-key -- a keystroke then redraws the cells, and rebuilds none */}
-        {icons.map((icon, place) => <IconCell key={place} icon={icon} selected={icon.key === selectedKey} onPick={onPick} />)}
+        {keys.map((key, place) => (
+          // eslint-disable-next-line react/no-array-index-key -- a keystroke or a scroll then redraws the cells, and rebuilds none
+          <IconCell key={place} iconKey={key} label={labelOf(key)} selected={key === selectedKey} columns={columns} onPick={onPick} />
+        ))}
       </View>
-    </View>
+    </>
   );
 }

@@ -1,72 +1,88 @@
 import type { ReactNode } from 'react';
 import type { IconLibrary } from '../icon-library';
+import type { IconChoice } from './icon-grid';
 import type { IconHints } from '@/lib/icons/suggest';
-import { useDeferredValue, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Button, SearchField, Text, useGrowingCount } from '@/components/ui';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Button, SearchField, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
+import { iconForms } from '@/lib/icons/icon-forms';
 import { useIconLibrary } from '../icon-library';
+import { IconCatalogue } from './icon-catalogue';
 import { IconGrid } from './icon-grid';
 
-const SUGGESTIONS = 8;
+const EIGHT_COLUMN_WIDTH = 640;
 
 /** Nobody looks further than this for a match, and one letter has hundreds. */
-const MAX_RESULTS = 24;
+const RESULT_ROWS = 3;
 
 type Props = { hints: IconHints; value: string | undefined; onChange: (key: string | undefined) => void };
-type ListProps = Props & { library: IconLibrary };
+type PartProps = { library: IconLibrary; choice: IconChoice };
 
-function Catalogue({ library, hints: { name, room, usual }, value, onChange }: ListProps): ReactNode {
-  const { t } = useWording();
-  // The icon in use when the editor opened leads, and picking another moves nothing.
-  const [current] = useState(() => library.catalogueIcon(value));
+function Suggestions({ library, choice, hints: { name, room, usual } }: PartProps & Pick<Props, 'hints'>): ReactNode {
+  const { t, language } = useWording();
   const typed = useDeferredValue(name);
-  const suggested = [...new Set([current ?? [], library.suggestIcons({ name: typed, room, usual })].flat())].slice(0, SUGGESTIONS);
-  const groups = library.iconGroups.slice(0, useGrowingCount(library.iconGroups.length, 0, 1));
-  return (
-    <>
-      <IconGrid title={t('icons.suggested')} icons={suggested} selectedKey={value} onPick={onChange} />
-      {groups.map(({ group, icons }) => <IconGrid key={group} title={t(`icons.group.${group}`)} icons={icons.filter(icon => !suggested.includes(icon))} selectedKey={value} onPick={onChange} />)}
-    </>
-  );
+  const suggested = library.suggestIcons({ name: typed, room, usual }, language);
+  // The icon in use when the editor opened stays at hand in the last place, and picking another moves nothing.
+  const [opening] = useState(choice.selectedKey);
+  const keys = opening && iconForms(opening) && !suggested.includes(opening) ? [...suggested.slice(0, -1), opening] : suggested;
+  return <IconGrid title={t('icons.suggested')} keys={keys} choice={choice} />;
 }
 
-function Results({ library, query, value, onChange, onClear }: Omit<ListProps, 'hints'> & { query: string; onClear: () => void }): ReactNode {
-  const { t } = useWording();
-  const icons = library.searchIcons(query).slice(0, MAX_RESULTS);
-  if (icons.length > 0)
-    return <IconGrid title={t('icons.results')} icons={icons} selectedKey={value} onPick={onChange} />;
+function Results({ library, choice, query, onClear }: PartProps & { query: string; onClear: () => void }): ReactNode {
+  const { t, language } = useWording();
+  const keys = library.searchIcons(query, language).slice(0, RESULT_ROWS * choice.columns);
+  if (keys.length > 0)
+    return <IconGrid title={t('icons.results')} keys={keys} choice={choice} />;
   return (
     <View className="items-center pt-3">
-      <Text role="status" tone="muted" className="text-center">{t('icons.none', { query: query.trim() })}</Text>
+      <Text role="status" tone="muted" className="text-center">{t('icons.none', { query })}</Text>
       <Button kind="link" label={t('common.clear')} onPress={onClear} />
     </View>
   );
 }
 
+/** Keeps its identity while the name or the query is typed, so that a keystroke redraws no catalogue row. */
+function useIconChoice(library: IconLibrary | undefined, selectedKey: string | undefined, onChange: Props['onChange']): IconChoice {
+  const language = useWording(wording => wording.language);
+  const columns = useWindowDimensions().width >= EIGHT_COLUMN_WIDTH ? 8 : 5;
+  const onChangeRef = useRef(onChange);
+  useLayoutEffect(() => {
+    onChangeRef.current = onChange;
+  });
+  const onPick = (key: string): void => onChangeRef.current(key);
+  return { columns, selectedKey, onPick, labelOf: key => library?.iconLabel(key, language) ?? key };
+}
+
 export function IconPicker({ hints, value, onChange }: Props): ReactNode {
   const { t } = useWording();
   const library = useIconLibrary();
-  const [query, setQuery] = useState('');
-  const searching = query.trim() !== '';
+  const choice = useIconChoice(library, value, onChange);
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const searching = query !== '';
 
   return (
     <View className="flex-1 gap-1">
       <View className="flex-row items-center gap-1">
-        <SearchField label={t('icons.search')} value={query} onChangeText={setQuery} className="flex-1" />
+        <SearchField label={t('icons.search')} value={text} onChangeText={setText} className="flex-1" />
         <Button kind="link" label={t('editor.defaultIcon')} onPress={() => onChange(undefined)} className="max-w-2/5" />
       </View>
-      {/* The catalogue stays in place under the results, so a search neither rebuilds it nor loses its scroll position. */}
-      <View className="-mx-1 flex-1">
-        <ScrollView aria-hidden={searching} keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
-          {library && <Catalogue library={library} hints={hints} value={value} onChange={onChange} />}
-        </ScrollView>
-        {library && searching && (
-          <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false} className="absolute inset-0 bg-sheet">
-            <Results library={library} query={query} value={value} onChange={onChange} onClear={() => setQuery('')} />
-          </ScrollView>
-        )}
-      </View>
+      {library && (
+        <View className="-mx-1 flex-1">
+          {/* The catalogue keeps its scroll position under the results. Only a real view hides it from VoiceOver, and a scroll view doesn't. */}
+          <View aria-hidden={searching} collapsable={false} className={`flex-1 ${searching ? 'web:invisible' : ''}`}>
+            <IconCatalogue groups={library.iconGroups} choice={choice}>
+              <Suggestions library={library} choice={choice} hints={hints} />
+            </IconCatalogue>
+          </View>
+          {searching && (
+            <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false} className="absolute inset-0 bg-sheet">
+              <Results library={library} choice={choice} query={query} onClear={() => setText('')} />
+            </ScrollView>
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { Widget } from '@/types/layout';
 import { useDeferredValue } from 'react';
 import { Button, DiscButton, openSheet, Page } from '@/components/ui';
 import { HomeHeader } from '@/features/home-header/home-header';
@@ -11,6 +12,7 @@ import { ArrangeGrid } from './components/arrange-grid';
 import { EmptyGrid } from './components/empty-grid';
 import { FilterChips } from './components/filter-chips';
 import { TileGrid } from './components/tile-grid';
+import { FilterContext } from './filter-context';
 import { useDashboardView } from './use-dashboard-view';
 import { isUnder, sectionOf } from './widget-kinds';
 
@@ -23,14 +25,11 @@ export function DashboardScreen(): ReactNode {
   const visible = widgets.filter(widget => isUnder(filter, widget));
   useWatch(widgets.flatMap(widget => widget.accessoryId ?? []));
 
-  function showFirstNewWidget(): void {
-    const earlier = new Set(widgets.map(({ id }) => id));
-    const all = useWidgets.getState();
-    const added = all.find(({ id }) => !earlier.has(id));
+  function showFirstNewWidget([added]: Widget[]): void {
     if (!added)
       return;
     const chip = [view.filter, 'overview' as const].find(each => isUnder(each, added)) ?? sectionOf(added);
-    const leadsChip = all.find(widget => isUnder(chip, widget)) === added;
+    const leadsChip = useWidgets.getState().find(widget => isUnder(chip, widget))?.id === added.id;
     show(chip, leadsChip ? undefined : added.id);
   }
 
@@ -47,7 +46,7 @@ export function DashboardScreen(): ReactNode {
       </HomeHeader>
       <FilterChips value={view.filter} onChange={show} />
       {visible.length > 0
-        ? <Grid key={visit} widgets={visible} startAt={startAt} onPlace={onPlace} />
+        ? <FilterContext value={filter}><Grid key={visit} widgets={visible} startAt={startAt} onPlace={onPlace} /></FilterContext>
         : <EmptyGrid filter={filter} hasWidgets={widgets.length > 0} add={add} />}
       {widgets.some(({ kind }) => kind === 'weather' || kind === 'rain') && <WeatherUpdates />}
     </Page>

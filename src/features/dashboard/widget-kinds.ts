@@ -9,6 +9,7 @@ import { DateTile } from '@/features/info/date-tile';
 import { RainTile } from '@/features/info/rain-tile';
 import { WeatherTile } from '@/features/info/weather-tile';
 import { ScenesTile } from '@/features/scenes/scenes-tile';
+import { categoryOf } from '@/types/layout';
 
 export type Filter = 'overview' | Section;
 
@@ -24,7 +25,10 @@ export const plainKinds: Record<PlainWidgetKind, PlainKind> = {
 };
 
 // A widget's last-known category is its accessory's present one, and outlasts the accessory.
-const typeOf = ({ lastKnown }: Widget) => lastKnown?.category && accessoryTypes[lastKnown.category];
+function typeOf({ lastKnown }: Widget) {
+  const category = categoryOf(lastKnown);
+  return category && accessoryTypes[category];
+}
 
 export function sectionOf(widget: Widget): Section {
   return widget.kind === 'accessory' ? typeOf(widget)?.section ?? 'info' : plainKinds[widget.kind].section;

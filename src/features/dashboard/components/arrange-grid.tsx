@@ -9,7 +9,7 @@ import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { useDeferredParts, usePageMetrics } from '@/components/ui';
 import { TileModeContext } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
-import { reorderWidgets } from '@/stores/layout/widget-store';
+import { moveWidget } from '@/stores/layout/widget-store';
 import { cellOf, indexAt, packRows, rowOf, spanOf, withMoved } from '../rows';
 import { placeOf } from '../scroll-place';
 import { useArrangeLayout } from '../use-arrange-layout';
@@ -65,7 +65,10 @@ export function ArrangeGrid({ widgets, startAt, onPlace }: GridProps): ReactNode
   }
 
   function move(id: string, index: number): void {
-    reorderWidgets(withMoved(widgets, id, index).map(widget => widget.id));
+    const displaced = widgets[index];
+    if (!displaced || displaced.id === id)
+      return;
+    moveWidget(id, displaced.id);
     AccessibilityInfo.announceForAccessibility(t('arrange.moved', { place: index + 1, total: widgets.length }));
   }
 
@@ -73,7 +76,7 @@ export function ArrangeGrid({ widgets, startAt, onPlace }: GridProps): ReactNode
     const dropped = dragRef.current;
     dragRef.current = undefined;
     setDrag(undefined);
-    if (dropped && widgets[dropped.index]?.id !== dropped.id)
+    if (dropped)
       move(dropped.id, dropped.index);
   }
 

@@ -1,13 +1,14 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { Widget } from '@/types/layout';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { View } from 'react-native';
-import { DiscButton, Glyph } from '@/components/ui';
+import { Button, DiscButton, Glyph } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { updateWidget } from '@/stores/layout/widget-store';
 import { useLiveAccessories } from '@/stores/live';
-import { customizeWidget, removeWithUndo, widgetName } from '../widget-actions';
+import { FilterContext } from '../filter-context';
+import { customizeWidget, openReconnect, removeWithUndo, widgetName } from '../widget-actions';
 import { WidgetTile } from './widget-tile';
 
 type Props = {
@@ -28,6 +29,7 @@ export const ArrangeTile = memo(({ Handle, widget, width, height, first, last, o
   const { t } = wording;
   const { id, pinned, accessoryId } = widget;
   const removed = useLiveAccessories(accessories => accessoryId !== undefined && !accessories[accessoryId]);
+  const filter = use(FilterContext);
   const name = widgetName(widget, wording);
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -45,6 +47,16 @@ export const ArrangeTile = memo(({ Handle, widget, width, height, first, last, o
       </Handle>
       <DiscButton kind="link" glyph="arrow-left" label={t('arrange.earlier', { name })} disabled={first} onPress={() => onStep(id, -1)} className="absolute top-0 left-1" />
       <DiscButton kind="link" glyph="arrow-right" label={t('arrange.later', { name })} disabled={last} onPress={() => onStep(id, 1)} className="absolute top-0 right-1" />
+      {removed && (
+        <Button
+          tight
+          kind="primary"
+          label={t('action.reconnect')}
+          aria-label={t('arrange.reconnect', { name })}
+          onPress={() => openReconnect(widget)}
+          className="mx-1 mt-1"
+        />
+      )}
       <View className="flex-row justify-between px-1 py-0.5">
         <DiscButton
           kind={pinned ? 'primary' : 'link'}
@@ -52,7 +64,7 @@ export const ArrangeTile = memo(({ Handle, widget, width, height, first, last, o
           label={t(pinned ? 'arrange.unpin' : 'arrange.pin', { name })}
           onPress={() => updateWidget(id, { pinned: !pinned })}
         />
-        <DiscButton kind="link" glyph="pencil-outline" label={t('arrange.customize', { name })} disabled={removed} onPress={() => customizeWidget(widget)} />
+        {!removed && <DiscButton kind="link" glyph="pencil-outline" label={t('arrange.customize', { name })} onPress={() => customizeWidget(widget, filter)} />}
         <DiscButton kind="danger" glyph="trash-can-outline" label={t('arrange.remove', { name })} onPress={() => removeWithUndo(widget)} />
       </View>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Widget } from '@/types/layout';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
@@ -8,6 +8,7 @@ import { AccessoryTile } from '@/features/accessories/accessory-tile';
 import { TileFrame } from '@/features/accessories/common/tile-frame';
 import { useWording } from '@/lib/i18n';
 import { useLiveAccessory } from '@/stores/live';
+import { FilterContext } from '../filter-context';
 import { customizeWidget, widgetName } from '../widget-actions';
 import { plainKinds } from '../widget-kinds';
 import { RemovedTile } from './removed-tile';
@@ -17,7 +18,8 @@ type Props = { widget: Widget };
 function Content({ widget }: Props): ReactNode {
   const { t } = useWording();
   const accessory = useLiveAccessory(widget.accessoryId);
-  const onCustomize = (): void => customizeWidget(widget);
+  const filter = use(FilterContext);
+  const onCustomize = (): void => customizeWidget(widget, filter);
 
   if (widget.kind !== 'accessory') {
     const { Tile } = plainKinds[widget.kind];

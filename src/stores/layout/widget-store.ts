@@ -44,12 +44,3 @@ export function addWidgets(picks: (Accessory | PlainWidgetKind)[], pinned = true
 export function removeWidget({ id }: Widget): Undo {
   return widgets.remove(id);
 }
-
-/** Until the grid calls `moveWidget`. */
-export function reorderWidgets(orderedIds: string[]): void {
-  orderedIds.forEach((id, place) => {
-    const onto = useWidgets.getState().filter(widget => orderedIds.includes(widget.id))[place];
-    if (onto && onto.id !== id)
-      moveWidget(id, onto.id);
-  });
-}

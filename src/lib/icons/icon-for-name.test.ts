@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { deviceKind } from './device-kinds';
+import everydayNames from './everyday-names.test.json';
 import { iconForName } from './icon-for-name';
 import { iconForms } from './icon-forms';
 import { iconLanguages } from './languages';
+import { suggestIcons } from './suggest';
 
 const variants = { outlet: 'switch', window: 'curtain' };
 
@@ -84,6 +86,25 @@ describe('keeps the type’s icon', () => {
   it('for the name of the accessory’s own room', () => {
     expect(iconFor('Sauna', 'switch', 'Sauna')).toBeUndefined();
     expect(iconFor('Sauna', 'switch', 'Basement')).toBe('heat-waves');
+  });
+});
+
+describe('of everyday names', () => {
+  const results = everydayNames.map(([name, type, room, fitting]) => ({ name, type, room, fitting, key: iconFor(name, type, room) }));
+  const deserving = results.filter(({ fitting }) => fitting.length > 0);
+  const beyond = (share: number, faults, total) => faults.length > total.length * share ? faults : [];
+
+  it('gives a fitting icon to 90% of those that deserve one', () => {
+    expect(beyond(0.1, deserving.filter(({ key, fitting }) => !fitting.includes(key)), deserving)).toEqual([]);
+  });
+
+  it('gives a wrong icon to at most 2%', () => {
+    expect(beyond(0.02, results.filter(({ key, fitting }) => key && !fitting.includes(key)), results)).toEqual([]);
+  });
+
+  it.each(Object.keys(iconLanguages))('suggests a fitting icon first for 95%% of those that deserve one, with the app in %s', (language) => {
+    const misses = deserving.filter(({ name, type, room, fitting }) => !fitting.includes(suggestIcons({ name, room, usual: usualFor(type) }, language)[0]));
+    expect(beyond(0.05, misses, deserving)).toEqual([]);
   });
 });
 

@@ -22,6 +22,7 @@ type Lexicon = { language: IconLanguage; stem: (word: string) => string; exact: 
 
 const maxWords = 12;
 const longestPhrase = 4;
+const shortestPlural = 3;
 
 function buildLexicon(language: IconLanguage): Lexicon {
   const { grammar, names, icons } = language;
@@ -60,9 +61,13 @@ export function lexicons(): Lexicon[] {
   return built;
 }
 
-function termFor(text: string, among = lexicons()): Term {
+function termFor(words: string[], among = lexicons()): Term {
+  const text = words.join('');
   const exact = among.flatMap(lexicon => lexicon.exact.get(text) ?? []);
-  return { text, meanings: exact.length > 0 ? exact : among.flatMap(({ stem, byStem }) => byStem.get(stem(text)) ?? []) };
+  // A letter that stands alone is no plural ending: "Ladegerät E-Bike".
+  if (exact.length > 0 || (words.at(-1) ?? '').length < shortestPlural)
+    return { text, meanings: exact };
+  return { text, meanings: among.flatMap(({ stem, byStem }) => byStem.get(stem(text)) ?? []) };
 }
 
 export function hasRole({ meanings }: Term, ...roles: NameRole[]): boolean {
@@ -72,11 +77,11 @@ export function hasRole({ meanings }: Term, ...roles: NameRole[]): boolean {
 /** A "Kaffeetisch" is only a table, but in "Spiegellicht" or "Radiosteckdose" the start matters. */
 function compoundTerms(word: string): Term[] {
   for (const lexicon of lexicons().filter(({ language }) => language.grammar.compounds)) {
-    const compound = splitCompound(word, part => termFor(part, [lexicon]).meanings.length > 0);
+    const compound = splitCompound(word, part => termFor([part], [lexicon]).meanings.length > 0);
     if (!compound)
       continue;
-    const head = termFor(compound.head, [lexicon]);
-    return compound.modifier && hasRole(head, 'lights', 'asides') ? [termFor(compound.modifier), head] : [head];
+    const head = termFor([compound.head], [lexicon]);
+    return compound.modifier && hasRole(head, 'lights', 'asides') ? [termFor([compound.modifier]), head] : [head];
   }
   return [{ text: word, meanings: [] }];
 }
@@ -87,7 +92,7 @@ export function termsOf(name: string): Term[] {
   const words = firstWords(name, maxWords).map(word => word.replace(/^(\D{4,})\d\d?$/, '$1'));
   const terms: Term[] = [];
   while (words.length > 0) {
-    const starts = words.slice(0, longestPhrase).map((_, last) => termFor(words.slice(0, last + 1).join('')));
+    const starts = words.slice(0, longestPhrase).map((_, last) => termFor(words.slice(0, last + 1)));
     const last = starts.map(({ meanings }) => meanings.length > 0).lastIndexOf(true);
     const known = starts[last];
     terms.push(...known ? [known] : compoundTerms(words[0] ?? ''));

@@ -20,7 +20,7 @@ const maxWords = 6;
 /** An English label counts for a little less than an alias in the app's language. */
 const englishFactor = 0.75;
 /** A "Teichpumpe" is a pump before it is a pond. */
-const modifierFactor = 0.6;
+const startFactor = 0.8;
 
 function indexesFor(code: string): Indexes {
   const language = iconLanguage(code);
@@ -60,9 +60,10 @@ function matchWord(word: string, { shortestPrefix, guess }: Tolerance, indexes: 
   if (slips.size > 0)
     return [slips];
 
-  const { modifier, head } = own.split(word) ?? {};
-  if (head)
-    return [own.lookUp(head, false), bestOf(new Map(), modifier ? own.lookUp(modifier, false) : undefined, modifierFactor)];
+  const { head, start } = own.partsOf(word);
+  // A start alone is a guess: a "Baumann" is no tree.
+  if (head || (start && guess))
+    return [head ? own.lookUp(head, false) : new Map(), bestOf(new Map(), start ? own.lookUp(start, false) : undefined, startFactor)];
 
   const root = guess && withoutEnding(own.stem(word));
   return root ? [lookUp(root, true, indexes)] : [];

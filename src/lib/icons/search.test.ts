@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import everydayQueries from './everyday-queries.test.json';
+import germanQueries from './german-queries.test.json';
 import { english, iconLabel, iconLanguages } from './languages';
 import { searchIcons } from './search';
 
@@ -64,6 +65,8 @@ describe('in German', () => {
     ['Waschmaschiene', 'washing-machine'],
     ['Steh Lampe', 'floor-lamp'],
     ['Zisternenpumpe', 'pump'],
+    ['Grillplatz', 'barbecue'],
+    ['Wandbeleuchtung', 'wall-light'],
     ['kettle', 'kettle'],
     ['dishwahser', 'dishwasher'],
   ])('finds for "%s" first %s', (query, key) => {
@@ -84,9 +87,9 @@ describe('in German', () => {
   });
 });
 
-it('has a fitting icon in the first five for 95% of everyday queries', () => {
-  const queries = Object.entries(everydayQueries);
-  const misses = queries.filter(([query, fitting]) => !search(query).slice(0, 5).some(key => fitting.includes(key)));
+it.each([['en', everydayQueries], ['de', germanQueries]])('has a fit in the first five for 95%% of everyday queries in %s', (language, set) => {
+  const queries = Object.entries(set);
+  const misses = queries.filter(([query, fitting]) => !search(query, language).slice(0, 5).some(key => fitting.includes(key)));
   expect(misses.length > queries.length * 0.05 ? misses : []).toEqual([]);
 });
 

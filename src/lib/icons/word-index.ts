@@ -1,8 +1,7 @@
 import type { SearchResult } from 'minisearch';
 import type { IconLanguage, IconWords } from './languages';
-import type { Compound } from './words';
 import MiniSearch from 'minisearch';
-import { spellingsOf, splitCompound, stemmer, wordsOf } from './words';
+import { knownStart, spellingsOf, splitCompound, stemmer, wordsOf } from './words';
 
 /** What a match is worth in each field. A whole phrase is indexed without its spaces, so "nightlight" is "night light". */
 export const fieldWeights = { wholeLabel: 10, wholeAlias: 8, label: 6, alias: 4, wholeRelated: 3, related: 2 };
@@ -19,7 +18,8 @@ export type WordIndex = {
   lookUp: (word: string, prefix: boolean) => Scores;
   /** Icons that have a word one slip away: a letter wrong, missing, extra or swapped with the next. */
   lookUpSlip: (word: string) => Scores;
-  split: (word: string) => Compound | undefined;
+  /** The known parts of a compound: its head, which says what the thing is, and its start. */
+  partsOf: (word: string) => { head?: string; start?: string };
   stem: (word: string) => string;
   fillers: Set<string>;
 };
@@ -49,7 +49,13 @@ function buildIndex({ grammar, icons }: IconLanguage): WordIndex {
 
   const phrases = grammar.compounds ? Object.values(icons).flatMap(({ label, aliases, related }) => [label, ...aliases, ...related]) : [];
   const vocabulary = new Set(spelled(phrases).flat().map(stem));
-  const split = (word: string) => grammar.compounds ? splitCompound(word, part => vocabulary.has(stem(part))) : undefined;
+  const isKnown = (part: string) => vocabulary.has(stem(part));
+  const split = (word: string) => grammar.compounds ? splitCompound(word, isKnown) : undefined;
+
+  function partsOf(word: string) {
+    const { head, modifier } = split(word) ?? {};
+    return { head, start: modifier ?? knownStart(word, isKnown) };
+  }
 
   // A compound's head counts as one of its words, so "Lampe" finds "Stehlampe".
   function termsOf(texts: string[]) {
@@ -95,7 +101,7 @@ function buildIndex({ grammar, icons }: IconLanguage): WordIndex {
     });
   }
 
-  return { lookUp, lookUpSlip, split, stem, fillers: new Set(grammar.fillers.flatMap(wordsOf)) };
+  return { lookUp, lookUpSlip, partsOf, stem, fillers: new Set(grammar.fillers.flatMap(wordsOf)) };
 }
 
 const indexes = new Map<IconLanguage, WordIndex>();

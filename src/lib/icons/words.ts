@@ -41,7 +41,7 @@ export function withoutEnding(word: string): string | undefined {
 }
 
 /** The head says what the thing is. The modifier is there only if it is a known word too. */
-export type Compound = { modifier?: string; head: string };
+type Compound = { modifier?: string; head: string };
 
 /** Takes "teichpumpe" apart. The longest known modifier wins, so a "küchentischlampe" is no "tischlampe". */
 export function splitCompound(word: string, isKnown: (part: string) => boolean): Compound | undefined {
@@ -57,4 +57,13 @@ export function splitCompound(word: string, isKnown: (part: string) => boolean):
       loneHead = { head };
   }
   return loneHead;
+}
+
+/** The longest known word that a longer one starts with: "grill" in "grillplatz". */
+export function knownStart(word: string, isKnown: (part: string) => boolean): string | undefined {
+  for (let length = word.length - shortestPart; length > shortestPart; length--) {
+    if (isKnown(word.slice(0, length)))
+      return word.slice(0, length);
+  }
+  return undefined;
 }

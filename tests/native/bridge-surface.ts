@@ -55,14 +55,16 @@ export function swiftSurface(source: string): Surface {
   const builders = within(root, 'class_declaration')
     .filter(declaration => declaration.field('name')?.text() === 'Payload')
     .flatMap(declaration => within(declaration, 'function_declaration'));
-  const [cameraFeed] = within(root, 'class_declaration').filter(declaration => declaration.field('name')?.text() === 'CameraFeed');
+  // Some promises are handed on, and settled by one of these.
+  const settlers = [...within(root, 'class_declaration'), ...within(root, 'function_declaration')]
+    .filter(declaration => ['CameraFeed', 'settleWithReading'].includes(declaration.field('name')?.text()));
+  const settlerOf = (call: SgNode) => settlers.find(settler => call.text().includes(settler.field('name').text())) ?? call;
 
   return {
     moduleNames: callsOf('Name').map(({ name }) => name),
     functions: Object.fromEntries(callsOf('AsyncFunction').map(({ call, name, parameters }) => [name, {
       parameters: parameters.filter(({ type }) => type !== 'Promise').map(parameter => `${parameter.name}: ${parameter.type}`),
-      // A snapshot's promise is handed on, and settled by the camera's delegate.
-      answer: payloadIn(cameraFeed && call.text().includes('CameraFeed') ? cameraFeed : call),
+      answer: payloadIn(settlerOf(call)),
     }])),
     events: Object.fromEntries(callsOf('HomeStore.shared.send').map(({ call, name }) => [name, payloadIn(call)])),
     declaredEvents: callsOf('Events').flatMap(({ names }) => names).sort(),

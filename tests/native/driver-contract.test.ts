@@ -1,6 +1,7 @@
 import type { Rig } from './fake-homekit';
 import type { DriverEvent, RawDevice } from '@/lib/home/driver';
 import type { StandInHome, StandInSetup } from '@/lib/home/stand-in/setup';
+import fc from 'fast-check';
 import { DriverError } from '@/lib/home/driver';
 import { characteristicType as hap, serviceType, shortType } from '@/lib/home/hap-types';
 import { action, camera, device, light, lock, thermometer, wallSwitch } from '@/lib/home/stand-in/blueprints';
@@ -47,8 +48,9 @@ describe.each(rigs)('%s', (_name, createRig) => {
   /** Ids differ between drivers, so they are found by listing, as the gateway finds them. */
   async function connected() {
     const { driver, controls } = createRig({ latencyMs: 0, homes: [maple, cabin] });
-    const events: DriverEvent[] = [];
-    const stopListening = driver.listen(event => events.push(event));
+    const heard: DriverEvent[] = [];
+    const stopListening = driver.listen(event => heard.push(event));
+    const events = () => new Promise<DriverEvent[]>(resolve => setTimeout(resolve, 0, heard));
     const permission = await driver.connect();
 
     const listed = async (name: string) => {
@@ -67,7 +69,7 @@ describe.each(rigs)('%s', (_name, createRig) => {
     it('is granted with the homes ready, and is granted again on a second call', async () => {
       const { driver, permission, events } = await connected();
       expect([permission, await driver.connect()]).toEqual(['granted', 'granted']);
-      expect(events).toEqual([]);
+      expect(await events()).toEqual([]);
       expect(await driver.listHomes()).toEqual([
         { homeId: 'maple', name: 'Maple Street', isPrimary: true },
         { homeId: 'cabin', name: 'Cabin', isPrimary: false },
@@ -91,7 +93,7 @@ describe.each(rigs)('%s', (_name, createRig) => {
       controls.setPermission('denied');
       expect(await kindOf(driver.write(power, true))).toBe('refused');
       controls.setPermission('granted');
-      expect(events).toEqual([{ type: 'permission', permission: 'denied' }, { type: 'permission', permission: 'granted' }]);
+      expect(await events()).toEqual([{ type: 'permission', permission: 'denied' }, { type: 'permission', permission: 'granted' }]);
     });
   });
 
@@ -132,7 +134,7 @@ describe.each(rigs)('%s', (_name, createRig) => {
     it('raises only a structure event when the homes reload', async () => {
       const { driver, controls, events } = await connected();
       controls.setHomes([{ ...maple, accessories: [door] }]);
-      expect(events).toEqual([{ type: 'structure' }]);
+      expect(await events()).toEqual([{ type: 'structure' }]);
       expect((await driver.listDevices('maple')).map(({ name }) => name)).toEqual(['Front Door']);
     });
 
@@ -152,7 +154,7 @@ describe.each(rigs)('%s', (_name, createRig) => {
       await driver.write(brightness, 1);
       expect([controls.get(1, POWER), controls.get(1, BRIGHTNESS)]).toEqual([true, 1]);
       expect([await driver.read(power), await driver.read(brightness)]).toEqual([true, 1]);
-      expect(events).toEqual([]);
+      expect(await events()).toEqual([]);
     });
 
     it.each([
@@ -182,7 +184,7 @@ describe.each(rigs)('%s', (_name, createRig) => {
       controls.set(1, BRIGHTNESS, 20);
       await driver.setNotifications(brightness, false);
       controls.set(1, BRIGHTNESS, 30);
-      expect(events).toEqual([{ type: 'value', characteristicId: brightness, value: 20 }]);
+      expect(await events()).toEqual([{ type: 'value', characteristicId: brightness, value: 20 }]);
     });
 
     it('are not reported to a listener that has left', async () => {
@@ -192,8 +194,60 @@ describe.each(rigs)('%s', (_name, createRig) => {
       await driver.setNotifications(brightness, true);
       stopListening();
       controls.set(1, BRIGHTNESS, 20);
-      expect(events).toEqual([]);
+      expect(await events()).toEqual([]);
       expect(stayed).toHaveBeenCalledTimes(1);
+    });
+  });
+
+  describe('an event that an answer has overtaken', () => {
+    /** What a caller believes who takes every event and every answer for the newest. */
+    async function believed(steps: ('reportOn' | 'reportOff' | 'writeOn' | 'writeOff' | 'read')[]) {
+      const { driver, controls, events, power } = await connected();
+      let belief: unknown = false;
+      driver.listen(event => event.type === 'value' && (belief = event.value));
+      await driver.setNotifications(power, true);
+      for (const step of steps) {
+        const on = step.endsWith('On');
+        if (step === 'read')
+          belief = await driver.read(power);
+        else if (step.startsWith('write'))
+          belief = await driver.write(power, on).then(() => on);
+        else
+          controls.set(1, POWER, on);
+      }
+      await events();
+      return { belief, truth: controls.get(1, POWER) };
+    }
+
+    it('does not put an old "off" on a confirmed "on"', async () => {
+      expect(await believed(['reportOff', 'writeOn'])).toEqual({ belief: true, truth: true });
+    });
+
+    it('leaves the device\'s real value, in any mix of reports, writes and reads', async () => {
+      const steps = fc.array(fc.constantFrom('reportOn', 'reportOff', 'writeOn', 'writeOff', 'read'), { maxLength: 6 });
+      await fc.assert(fc.asyncProperty(steps, async (mix) => {
+        const { belief, truth } = await believed(mix);
+        expect(belief).toBe(truth);
+      }));
+    });
+
+    it('still reports another characteristic', async () => {
+      const { driver, controls, events, power, brightness } = await connected();
+      await driver.setNotifications(brightness, true);
+      controls.set(1, BRIGHTNESS, 20);
+      await driver.write(power, true);
+      expect(await events()).toEqual([{ type: 'value', characteristicId: brightness, value: 20 }]);
+    });
+
+    it('does not call a device unreachable that has answered since', async () => {
+      const { driver, controls, events, power } = await connected();
+      controls.behave(1, { unreachable: true });
+      controls.behave(1, {});
+      await driver.read(power);
+      const afterwards = jest.fn();
+      driver.listen(afterwards);
+      await events();
+      expect(afterwards).not.toHaveBeenCalledWith(expect.objectContaining({ reachable: false }));
     });
   });
 
@@ -206,7 +260,7 @@ describe.each(rigs)('%s', (_name, createRig) => {
     expect(await Promise.all(calls.map(kindOf))).toEqual(calls.map(() => 'unreachable'));
 
     controls.behave(1, {});
-    expect(events).toEqual([{ type: 'reachability', deviceId, reachable: false }, { type: 'reachability', deviceId, reachable: true }]);
+    expect(await events()).toEqual([{ type: 'reachability', deviceId, reachable: false }, { type: 'reachability', deviceId, reachable: true }]);
   });
 
   describe('scenes', () => {

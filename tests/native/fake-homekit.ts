@@ -1,9 +1,10 @@
-import type { BridgeAction, BridgeCharacteristic, BridgeDevice, BridgeEvents, BridgeFunctions, BridgeReading, BridgeService, BridgeValue } from '@modules/homekit-driver';
+import type { BridgeAction, BridgeCharacteristic, BridgeDevice, BridgeFunctions, BridgeReading, BridgeService, BridgeValue } from '@modules/homekit-driver';
 import type { HomeDriver } from '@/lib/home/driver';
 import type { HapAccessory, HapCharacteristic, HapService, HapWrite, StandInHome, StandInSetup } from '@/lib/home/stand-in/setup';
 import type { StandInControls } from '@/lib/home/stand-in/stand-in';
 import { characteristicType, serviceType } from '@/lib/home/hap-types';
-import { DENIED, driverOver, failure, LOADED, UNDECIDED } from './fake-bridge';
+import { failure } from './expo-events';
+import { DENIED, driverOver, LOADED, UNDECIDED } from './fake-bridge';
 
 // Plays HomeKit and the Swift together: UUIDs for ids, long types, nulls, and coded rejections.
 // It shares no logic with the stand-in, so that the contract compares two implementations.
@@ -52,6 +53,7 @@ function found<Thing>(thing: Thing | undefined): Thing {
 export function createFakeHomeKit(setup: StandInSetup): Rig {
   let { homes } = setup;
   let status = UNDECIDED;
+  let sequence = 0;
   const real = new Map<string, unknown>();
   const cached = new Map<string, unknown>();
   const subscribed = new Set<string>();
@@ -62,12 +64,17 @@ export function createFakeHomeKit(setup: StandInSetup): Rig {
   const homeAt = (id: string) => found(visibleHomes().find(home => home.id === id));
   const streamOf = ({ services }: HapAccessory) => services.find(({ type }) => type === serviceType.cameraStream);
   const valueIn = (values: Map<string, unknown>, id: string, spec: HapCharacteristic) => values.has(id) ? values.get(id) : spec.value;
-  const readingOf = (id: string, spec: HapCharacteristic): BridgeReading => ({ characteristicId: id, value: toBridgeValue(valueIn(cached, id, spec), spec.format) });
+  const cachedValue = (id: string, spec: HapCharacteristic) => toBridgeValue(valueIn(cached, id, spec), spec.format);
 
   function lookUp(id: string) {
     return accessories()
       .flatMap(({ aid, services }) => services.flatMap(service => service.characteristics.map(spec => ({ aid, service, spec }))))
       .find(({ aid, spec }) => uuid(aid, spec.iid) === id);
+  }
+
+  function readingOf(id: string): BridgeReading {
+    const { aid, spec } = found(lookUp(id));
+    return { characteristicId: id, deviceId: uuid(aid), value: cachedValue(id, spec), sequence: ++sequence };
   }
 
   function reach<Target extends { aid: number }>(target: Target | undefined): Target {
@@ -82,7 +89,7 @@ export function createFakeHomeKit(setup: StandInSetup): Rig {
       id,
       type: longType(spec.type),
       format: spec.format ?? null,
-      value: readingOf(id, spec).value,
+      value: cachedValue(id, spec),
       readable: spec.perms.includes('pr'),
       writable: spec.perms.includes('pw'),
       notifies: spec.perms.includes('ev'),
@@ -143,7 +150,7 @@ export function createFakeHomeKit(setup: StandInSetup): Rig {
     async read(id) {
       const { spec } = reach(lookUp(id));
       cached.set(id, valueIn(real, id, spec));
-      return readingOf(id, spec);
+      return readingOf(id);
     },
     async write(id, value) {
       const { spec } = reach(lookUp(id));
@@ -153,7 +160,7 @@ export function createFakeHomeKit(setup: StandInSetup): Rig {
         throw failure(INVALID_VALUE);
       real.set(id, converted);
       cached.set(id, converted);
-      return null;
+      return readingOf(id);
     },
     async setNotifications(id, enabled) {
       reach(lookUp(id));
@@ -173,8 +180,7 @@ export function createFakeHomeKit(setup: StandInSetup): Rig {
     },
   };
 
-  const bridge = driverOver(functions);
-  const send: <Name extends keyof BridgeEvents>(name: Name, payload: BridgeEvents[Name]) => void = bridge.send;
+  const { driver, queue: send } = driverOver(functions);
 
   function reload(): void {
     send('onHomeKitStatus', status);
@@ -187,7 +193,7 @@ export function createFakeHomeKit(setup: StandInSetup): Rig {
   }
 
   return {
-    driver: bridge.driver,
+    driver,
     controls: {
       get: (aid, iid) => valueIn(real, uuid(aid, iid), found(lookUp(uuid(aid, iid))).spec),
       set(aid, iid, value, { silent = false } = {}) {
@@ -196,11 +202,11 @@ export function createFakeHomeKit(setup: StandInSetup): Rig {
         if (silent || !subscribed.has(id))
           return;
         cached.set(id, value);
-        send('onHomeKitValue', readingOf(id, found(lookUp(id)).spec));
+        send('onHomeKitValue', readingOf(id));
       },
       behave(aid, behaviour) {
         unreachable[behaviour.unreachable ? 'add' : 'delete'](aid);
-        send('onHomeKitReachability', { deviceId: uuid(aid), reachable: !behaviour.unreachable });
+        send('onHomeKitReachability', { deviceId: uuid(aid), reachable: !behaviour.unreachable, sequence: ++sequence });
       },
       setHomes(content) {
         homes = content;

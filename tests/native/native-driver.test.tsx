@@ -5,7 +5,8 @@ import { AppState } from 'react-native';
 import { DriverError } from '@/lib/home/driver';
 import { createNativeDriver } from '@/lib/home/native/native-driver';
 import { HOMES_TIMEOUT_MS } from '@/lib/home/native/permission';
-import { DENIED, driverOver, failure, LOADED, LOADING, UNDECIDED } from './fake-bridge';
+import { failure } from './expo-events';
+import { DENIED, driverOver, LOADED, LOADING, UNDECIDED } from './fake-bridge';
 
 it('is absent when the module is not in the binary', () => {
   expect(createNativeDriver()).toBeUndefined();
@@ -116,6 +117,14 @@ describe('errors', () => {
     const write = driverOver({ write: () => Promise.reject(cause) }).driver.write('id', 1);
     await expect(write).rejects.toBeInstanceOf(DriverError);
     await expect(write).rejects.toMatchObject({ kind, message: cause.message });
+  });
+
+  it.each([
+    [failure('accessoryNotReachable', 'Not reachable (HMErrorDomain:4)'), 'accessoryNotReachable: Not reachable (HMErrorDomain:4)'],
+    [failure('HMErrorDomain:14', 'The accessory is busy'), 'HMErrorDomain:14: The accessory is busy'],
+    [{ code: 'notFound', message: 'HomeKit has nothing with the id 7' }, 'notFound: HomeKit has nothing with the id 7'],
+  ])('%j is told with its code and its description', async (cause, message) => {
+    await expect(driverOver({ read: () => Promise.reject(cause) }).driver.read('id')).rejects.toMatchObject({ message });
   });
 
   it('a function that an older binary lacks rejects instead of throwing', async () => {

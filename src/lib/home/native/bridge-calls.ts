@@ -7,12 +7,13 @@ const UNREACHABLE_CODES: ReadonlySet<string> = new Set<BridgeFailureCode>([
   'operationTimedOut',
 ]);
 
-const codedError = z.object({ code: z.string() });
+const rejection = z.object({ code: z.catch(z.string(), ''), message: z.string() });
 
+/** Its message names the code, since that is what tells one HomeKit fault from another. */
 function toDriverError(error: unknown): DriverError {
-  const code = codedError.safeParse(error).data?.code;
-  const kind = code !== undefined && UNREACHABLE_CODES.has(code) ? 'unreachable' : 'refused';
-  return new DriverError(kind, error instanceof Error ? error.message : String(error));
+  const { code, message } = rejection.safeParse(error).data ?? { code: '', message: String(error) };
+  const kind = UNREACHABLE_CODES.has(code) ? 'unreachable' : 'refused';
+  return new DriverError(kind, message.includes(code) ? message : `${code}: ${message}`);
 }
 
 /** Calls the bridge and validates its answer. Whatever goes wrong becomes a `DriverError`. */

@@ -25,6 +25,10 @@ const key = z.string().check(z.minLength(1));
 const knownValue = z.union([z.number(), z.boolean(), z.string()]);
 const valueOrUnknown = z.catch(z.nullable(knownValue), null);
 
+// `z.number()` takes only what is finite. Any other limit counts as absent.
+const limit = z.catch(z.optional(z.number()), undefined);
+const allowedValues = z.catch(z.optional(z.pipe(validItems(z.number()), z.array(z.number()).check(z.minLength(1)))), undefined);
+
 const characteristic: z.ZodMiniType<RawCharacteristic> = z.object({
   id: key,
   type: key,
@@ -33,10 +37,10 @@ const characteristic: z.ZodMiniType<RawCharacteristic> = z.object({
   readable: z.boolean(),
   writable: z.boolean(),
   notifies: z.boolean(),
-  min: absentable(z.number()),
-  max: absentable(z.number()),
-  step: absentable(z.number()),
-  validValues: absentable(z.array(z.number())),
+  min: limit,
+  max: limit,
+  step: limit,
+  validValues: allowedValues,
 });
 
 const service: z.ZodMiniType<RawService> = z.object({
@@ -95,9 +99,12 @@ export const status = z.object({
   homesLoaded: z.boolean(),
 });
 
-export const reading = z.object({ characteristicId: key, value: valueOrUnknown });
+export const reading = z.object({ characteristicId: key, deviceId: absentable(key), value: valueOrUnknown, sequence: z.number() });
 
-export const reachability = z.object({ deviceId: key, reachable: z.boolean() });
+// HomeKit has accepted the write, so an answer that can't be read must not turn it into a failure.
+export const completedWrite = z.catch(z.optional(reading), undefined);
+
+export const reachability = z.object({ deviceId: key, reachable: z.boolean(), sequence: z.number() });
 
 export const snapshot: z.ZodMiniType<Snapshot> = z.object({
   takenAt: z.number(),

@@ -11,6 +11,3 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
 }));
 jest.mock('@/components/ui/toast', () => ({ showToast: jest.fn() }));
-
-// Its real timer would keep jest from ending.
-jest.mock('@/lib/time/minute', () => ({ useMinute: jest.requireActual('zustand').create(() => ({ now: Date.now() })) }));

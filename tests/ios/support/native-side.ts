@@ -57,7 +57,7 @@ function createMMKV() {
   };
 }
 
-const locationPermission = async () => ({ granted: running.system.place !== undefined });
+const locationPermission = async () => running.system.place ? { granted: true, status: 'granted' } : { granted: false, status: 'denied' };
 
 const packages = {
   'react-native-mmkv': { createMMKV },
@@ -72,6 +72,7 @@ const packages = {
   'expo-localization': { getLocales: () => [running.system.locale], getCalendars: () => [running.system.calendar] },
   'expo-location': {
     Accuracy: { Low: 2 },
+    PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
     getForegroundPermissionsAsync: locationPermission,
     requestForegroundPermissionsAsync: locationPermission,
     getCurrentPositionAsync: async () => ({ coords: running.system.place }),

@@ -99,6 +99,14 @@ export class App {
     await this.add();
   }
 
+  /** Adds these to the phone's empty home. */
+  async addDevices(...names: Name[]) {
+    await this.tap('Add devices');
+    for (const name of names)
+      await this.choose('checkbox', name);
+    await this.tap('Done');
+  }
+
   // Looking
 
   get root() { return this.process.tree.root; }

@@ -77,12 +77,13 @@ const packages = {
     requestForegroundPermissionsAsync: locationPermission,
     getCurrentPositionAsync: async () => ({ coords: running.system.place }),
   },
-  'expo-network': {
-    getNetworkStateAsync: async () => networkOf(running.system),
-    addNetworkStateListener(listener) {
-      running.networkListeners.add(listener);
-      return { remove: () => running.networkListeners.delete(listener) };
-    },
+};
+
+const ExpoNetwork = {
+  getNetworkStateAsync: async () => networkOf(running.system),
+  addListener(_event, listener) {
+    running.networkListeners.add(listener);
+    return { remove: () => running.networkListeners.delete(listener) };
   },
 };
 
@@ -100,5 +101,6 @@ export function installNativeSide() {
   Object.assign(globalThis, { __turboModuleProxy: (name: string) => running.modules[name] ?? systemModules[name], RN$registerCallableModule: nothing });
   // No view of the old architecture is linked, nor any for debugging.
   Object.assign(globalThis, { RN$LegacyInterop_UIManager_getConstants: () => ({}), __nativeComponentRegistry__hasComponent: () => false });
+  Object.assign(globalThis.expo.modules, { ExpoNetwork });
   globalThis.expo.getViewConfig = () => ({ validAttributes: { cameraId: true, takenAt: true, colors: true }, directEventTypes: {} });
 }

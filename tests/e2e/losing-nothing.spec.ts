@@ -47,7 +47,7 @@ test.describe('removing', () => {
     await app.page.reload();
     await app.tap('Add widget');
     await app.field('Search accessories').fill('bee');
-    await app.choose('checkbox', /Your name: Bee/);
+    await app.choose('checkbox', /Comes back as “Bee”/);
     await app.finish('Add 1');
     await app.shows('2.10', 'Bee');
     expect(await iconOf(app, '2.10')).toBe(icon);

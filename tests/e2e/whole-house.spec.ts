@@ -169,12 +169,12 @@ test.describe('the editor', () => {
   test('offers the present name to edit, one without clutter, and one with the room', async ({ app }) => {
     await app.dashboard([lamp(1, 'Hue ambiance spot')]);
     await app.customize('1.10');
-    await expect(app.button(/^Use the name/)).toHaveText(['Hue ambiance spot', 'Spot', 'Lounge Spot']);
-    await app.tap('Use the name Hue ambiance spot');
+    await expect(app.button(/^Call it/)).toHaveText(['Hue ambiance spot', 'Spot', 'Lounge Spot']);
+    await app.tap('Call it Hue ambiance spot');
     await expect(app.field('Name')).toBeFocused();
     await app.page.keyboard.type(' left');
     await expect(app.field('Name')).toHaveValue('Hue ambiance spot left');
-    await app.tap('Use the name Lounge Spot');
+    await app.tap('Call it Lounge Spot');
     await app.finish('Save');
     await app.shows('1.10', 'Lounge Spot');
   });

@@ -45,7 +45,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
   const { t } = useWording();
   const { ownName, accessory, usualIcons, renderList } = subject;
   const { text, setText, draft, change, renamed, changed, tooLong } = useDraft(walk?.place, initial, accessory);
-  const { tall, columns, low, slit } = useEditorShape(renderList !== undefined);
+  const { tall, columns, offersBelow, low, slit } = useEditorShape(renderList !== undefined);
   const nameField = useRef<NameFieldHandle>(null);
   const [walking, setWalking] = useState(false);
 
@@ -124,7 +124,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
       <View className={`flex-1 pt-1 ${columns ? 'flex-row gap-6' : 'gap-3'}`}>
         {!slit && (previewLeads || options) && (
           <View className={columns ? 'w-2/5' : 'max-h-1/2'}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+            <ScrollView keyboardShouldPersistTaps="handled" className="-mx-4" contentContainerClassName="gap-2 px-4">
               {previewLeads && preview}
               {options}
               {columns && offers}
@@ -134,7 +134,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
         )}
         <View className={`flex-1 ${slit ? 'flex-row gap-4' : 'gap-1'}`}>
           {renderList && tall && columns && <View className="pb-2">{preview}</View>}
-          <View className={slit ? 'w-2/5' : ''}>
+          <View className={slit ? 'w-1/2' : ''}>
             <NameField
               ref={nameField}
               resettable
@@ -146,7 +146,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
               returnKey={returnGoesOn ? 'next' : 'done'}
               onSubmit={returnGoesOn ? goOn : save}
             />
-            {!columns && offers}
+            {offersBelow && offers}
           </View>
           <IconPicker
             key={walk?.place}

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSheetRoom } from '@/components/ui';
 
 const TALL = 680;
+const OFFERS = 420;
 const LOW = 380;
 const SLIT = 280;
 const TWO_COLUMN_WIDTH = 640;
@@ -11,9 +12,11 @@ export type EditorShape = {
   tall: boolean;
   /** The preview, or a list of choices, stands beside the fields. */
   columns: boolean;
-  /** A phone on its side: the buttons move up into the header. */
+  /** The name offers fit under the name. */
+  offersBelow: boolean;
+  /** A tablet with its keyboard up, or a phone on its side: the buttons move up into the header. */
   low: boolean;
-  /** The same with its keyboard up: only the name and the icon search show, side by side. */
+  /** A phone on its side with its keyboard up: only the name and the icon search show, side by side. */
   slit: boolean;
 };
 
@@ -22,5 +25,6 @@ export function useEditorShape(hasList: boolean): EditorShape {
   const room = useSheetRoom();
   const wide = useWindowDimensions().width >= TWO_COLUMN_WIDTH;
   const tall = room >= TALL;
-  return { tall, columns: wide && (hasList || !tall), low: wide && room < LOW, slit: wide && room < SLIT };
+  const columns = wide && (hasList || !tall);
+  return { tall, columns, offersBelow: !columns && room >= OFFERS, low: wide && room < LOW, slit: wide && room < SLIT };
 }

@@ -38,9 +38,7 @@ function plainSubject(widget: Widget, kind: PlainWidgetKind, hasScenes: boolean,
     return {
       ...subject,
       renderList: ({ sceneIds = [] }, change) => (
-        <View className="px-4">
-          <SceneChoices value={sceneIds} knownNames={widget.knownNames} onChange={picked => change({ sceneIds: picked })} />
-        </View>
+        <SceneChoices value={sceneIds} knownNames={widget.knownNames} onChange={picked => change({ sceneIds: picked })} />
       ),
       isComplete: draft => !hasScenes || draft.sceneIds?.length !== 0,
     };

@@ -18,7 +18,14 @@ export function hourCycleOf({ hour12 }: Zone): 'h12' | 'h23' | undefined {
 }
 
 export function formatTime(instant: number, locale: string, zone: Zone, timeStyle: 'short' | 'medium' = 'short'): string {
-  return formatInstant(instant, locale, { timeZone: zone.timeZone, timeStyle, hourCycle: hourCycleOf(zone) });
+  const { timeZone } = zone;
+  const hourCycle = hourCycleOf(zone);
+  if (!hourCycle)
+    return formatInstant(instant, locale, { timeZone, timeStyle });
+  // Hermes ignores `hourCycle` beside `timeStyle`, so the parts are asked for one by one.
+  const hour = hourCycle === 'h23' ? '2-digit' : 'numeric';
+  const seconds = timeStyle === 'medium' ? { second: '2-digit' } as const : {};
+  return formatInstant(instant, locale, { timeZone, hourCycle, hour, minute: '2-digit', ...seconds });
 }
 
 /** Minutes since midnight on the wall clock. */

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import type { PressableProps } from 'react-native';
 import type { Tone } from './tones';
+import type { TouchableProps } from './touchable';
 import type { GlyphName } from '@/lib/icons/glyphs';
 import { tv } from 'tailwind-variants/lite';
 import { Glyph } from './glyph';
 import { Text } from './text';
+import { useArmed } from './touch/use-armed';
 import { Touchable } from './touchable';
 
 const surface = tv({
@@ -18,9 +19,11 @@ const surface = tv({
 
 const toneOf = { primary: 'onAccent', secondary: 'ink', raised: 'ink', danger: 'danger', link: 'go' } satisfies Record<string, Tone>;
 
-type Props = Omit<PressableProps, 'children' | 'disabled'> & { label: string; kind?: keyof typeof toneOf; disabled?: boolean };
+type Props = Omit<TouchableProps, 'children' | 'disabled'> & { label: string; kind?: keyof typeof toneOf; disabled?: boolean };
 
-export function Button({ label, glyph, kind = 'secondary', tight = kind === 'link', disabled, className, ...props }: Props & { glyph?: GlyphName; tight?: boolean }): ReactNode {
+type ButtonProps = Props & { glyph?: GlyphName; tight?: boolean };
+
+export function Button({ label, glyph, kind = 'secondary', tight = kind === 'link', disabled, className, ...props }: ButtonProps): ReactNode {
   return (
     <Touchable role="button" disabled={disabled} className={surface({ kind, shape: tight ? 'tight' : 'pill', disabled, className })} {...props}>
       {glyph && <Glyph name={glyph} size={20} tone={toneOf[kind]} />}
@@ -29,10 +32,17 @@ export function Button({ label, glyph, kind = 'secondary', tight = kind === 'lin
   );
 }
 
+/** For what must not happen by accident. It is disabled until the screen has been left alone, and a touch from before that doesn't press it. */
+export function ArmingButton({ disabled, ...props }: ButtonProps): ReactNode {
+  const armed = useArmed();
+  return <Button {...props} disabled={disabled || !armed} />;
+}
+
 /** A round button whose label is only spoken. */
 export function DiscButton({ label, glyph, kind = 'secondary', big, disabled, className, ...props }: Props & { glyph: GlyphName; big?: boolean }): ReactNode {
+  const shape = big ? 'bigDisc' : 'disc';
   return (
-    <Touchable role="button" aria-label={label} disabled={disabled} className={surface({ kind, shape: big ? 'bigDisc' : 'disc', disabled, className })} {...props}>
+    <Touchable role="button" aria-label={label} disabled={disabled} className={surface({ kind, shape, disabled, className })} {...props}>
       <Glyph name={glyph} size={big ? 32 : 22} tone={kind === 'link' ? 'ink' : toneOf[kind]} />
     </Touchable>
   );

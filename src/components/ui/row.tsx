@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import type { PressableProps } from 'react-native';
 import type { IconSquareProps } from './icon-square';
 import type { Tone } from './tones';
+import type { TouchableProps } from './touchable';
 import { View } from 'react-native';
 import { IconSquare } from './icon-square';
 import { CheckMark, SwitchMark } from './marks';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export type RowProps = Omit<PressableProps, 'children' | 'role'> & {
+export type RowProps = Omit<TouchableProps, 'children' | 'role'> & {
   title: string;
   icon?: IconSquareProps;
   detail?: string;
@@ -28,10 +28,11 @@ export function Row({ title, icon, detail, detailTone = 'muted', role = 'button'
   const touch = props.onPress && { role, 'aria-checked': role === 'button' ? undefined : checked, ...props };
   return (
     <View testID={testID} className="flex-row items-center">
-      <Area {...touch as object} className={`min-h-16 flex-1 flex-row items-center gap-3 px-4 py-2 ${touch ? 'active:opacity-60' : ''}`}>
+      <Area {...touch as object} className={`min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-4 ${trailing ? 'pr-1' : 'pr-4'} ${touch ? 'active:opacity-60' : ''}`}>
         {icon && <IconSquare small {...icon} />}
         <View className="flex-1">
-          <Text type="name" numberOfLines={2}>{title}</Text>
+          {/* Never cut short: names often differ only in their last word. */}
+          <Text type="name">{title}</Text>
           {detail ? <Text type="small" tone={detailTone}>{detail}</Text> : null}
         </View>
         {accessory}

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import type { Point } from './deferred/drag-area';
 import type { Grid } from '@/lib/home/limits';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { clamp, snap } from '@/lib/home/limits';
 import { DragSurface } from './drag-surface';
 import { gradient } from './gradient';
 import { Text } from './text';
+import { reportActivity } from './touch/activity';
 
 const THUMB = 48;
-
-/** A finger reaches the ends without leaving the track. */
-const END_ZONE = 8;
 
 type Props = {
   label: string;
@@ -24,17 +22,49 @@ type Props = {
   onCommit: (value: number, dragged: boolean) => void;
 };
 
+/** How far each of a screen reader's actions and a keyboard's keys moves the value. */
+function stridesOn({ min, max, step }: Grid): Record<string, number | undefined> {
+  const stride = Math.max(step, (max - min) / 20);
+  return {
+    increment: stride,
+    decrement: -stride,
+    ArrowRight: step,
+    ArrowUp: step,
+    ArrowLeft: -step,
+    ArrowDown: -step,
+    PageUp: stride,
+    PageDown: -stride,
+    Home: min - max,
+    End: max - min,
+  };
+}
+
 export function Slider({ label, value, grid, describe, colours, onMove, onCommit }: Props): ReactNode {
   const [width, setWidth] = useState(0);
   // While a finger holds the thumb, nothing else moves it.
   const [held, setHeld] = useState<number>();
-  const { min, max, step } = grid;
+  const { min, max } = grid;
   const shown = held ?? value;
   const share = clamp(((shown ?? min) - min) / (max - min || 1), 0, 1);
   const text = shown === undefined ? '—' : describe(shown);
 
+  // The thumb's centre travels between two half thumbs from the track's ends.
+  const travel = Math.max(1, width - THUMB);
+  const centre = THUMB / 2 + share * travel;
+  /** How far from its centre the finger took hold of the thumb, if it came down on it. */
+  const gripRef = useRef<number>(undefined);
+
+  function onGrab({ x }: Point): void {
+    const onThumb = shown !== undefined && Math.abs(x - centre) <= THUMB / 2;
+    gripRef.current = onThumb ? x - centre : undefined;
+  }
+
   function onPoint({ x }: Point, done: boolean): void {
-    const next = x <= END_ZONE ? min : x >= width - END_ZONE ? max : snap(min + x / width * (max - min), grid);
+    const tappedThumb = done && held === undefined && gripRef.current !== undefined;
+    if (tappedThumb)
+      return;
+    const reached = (x - (gripRef.current ?? 0) - THUMB / 2) / travel;
+    const next = snap(min + reached * (max - min), grid);
     setHeld(done ? undefined : next);
     if (done)
       onCommit(next, held !== undefined);
@@ -42,11 +72,11 @@ export function Slider({ label, value, grid, describe, colours, onMove, onCommit
       onMove?.(next);
   }
 
-  const stride = Math.max(step, (max - min) / 20);
-  const strides: Record<string, number> = { increment: stride, decrement: -stride, ArrowRight: step, ArrowUp: step, ArrowLeft: -step, ArrowDown: -step, PageUp: stride, PageDown: -stride, Home: min - max, End: max - min };
   function nudge(key: string): void {
-    if (strides[key])
-      onCommit(snap((shown ?? min) + strides[key], grid), false);
+    const stride = stridesOn(grid)[key];
+    reportActivity('key');
+    if (stride)
+      onCommit(snap((shown ?? min) + stride, grid), false);
   }
 
   return (
@@ -55,11 +85,12 @@ export function Slider({ label, value, grid, describe, colours, onMove, onCommit
         <Text type="label" tone="muted">{label}</Text>
         <Text type="name">{text}</Text>
       </View>
-      <DragSurface horizontal onPoint={onPoint} onCancel={() => setHeld(undefined)}>
+      <DragSurface horizontal onGrab={onGrab} onPoint={onPoint} onCancel={() => setHeld(undefined)}>
         <View
           accessible
           focusable
-          role="slider"
+          // `role="slider"` would not make it adjustable on iOS.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={Math.round(min)}
           aria-valuemax={Math.round(max)}
@@ -74,7 +105,7 @@ export function Slider({ label, value, grid, describe, colours, onMove, onCommit
         >
           <View
             className="pointer-events-none h-12 items-end justify-center rounded-full px-1"
-            style={{ width: THUMB + share * Math.max(0, width - THUMB), backgroundColor: colours.length === 1 && share > 0 ? colours[0] : undefined }}
+            style={{ width: centre + THUMB / 2, backgroundColor: colours.length === 1 && share > 0 ? colours[0] : undefined }}
           >
             <View className="size-10 rounded-full bg-white shadow-md" />
           </View>

@@ -1,21 +1,47 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
-import { useState } from 'react';
+import type { ViewProps, ViewStyle } from 'react-native';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Fade } from './fade';
 import { gradient } from './gradient';
+import { FADE_MS } from './motion';
 
-export type WashedViewProps = ViewProps & { wash: string | undefined };
+type Props = ViewProps & {
+  wash: string | undefined;
+  /** What the view shows, by default its `testID`. When a list recycles it for another, the wash changes without fading. */
+  subject?: string;
+};
 
-/** A tile's surface, with a colour that runs out from its top and fades in and out. */
-export function WashedView({ wash, className = '', children, ...props }: WashedViewProps): ReactNode {
-  // The last colour stays while it fades out.
-  const [last, setLast] = useState(wash);
-  if (wash && wash !== last)
-    setLast(wash);
+/** `fading` is the colour on its way in or out, and `from` the opacity that it set out with. */
+type Shown = { subject?: string; wash?: string; fading?: string; from?: number };
+
+const washStyle = (colour: string): ViewStyle => gradient(`linear-gradient(to bottom, ${colour}42, ${colour}00)`);
+
+function next(shown: Shown, subject: string | undefined, wash: string | undefined): Shown {
+  const switched = !wash !== !shown.wash;
+  if (subject !== shown.subject || !(switched || shown.fading))
+    return { subject, wash };
+  return { subject, wash, fading: wash ?? shown.wash, from: shown.from ?? (wash ? 0 : 1) };
+}
+
+/** A tile's surface, with a colour that runs out from its top. Only while that fades in or out does it take a view of its own. */
+export function WashedView({ wash, testID, subject = testID, className = '', style, children, ...props }: Props): ReactNode {
+  const [shown, setShown] = useState<Shown>({ subject, wash });
+  if (shown.subject !== subject || shown.wash !== wash)
+    setShown(next(shown, subject, wash));
+
+  useEffect(() => {
+    if (!shown.fading)
+      return;
+    const timer = setTimeout(setShown, FADE_MS, { subject: shown.subject, wash: shown.wash });
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  const { fading, from } = shown;
+  const background = /(?:^|\s)bg-/.test(className) ? '' : 'bg-tile';
   return (
-    <View className={`overflow-hidden bg-tile ${className}`} {...props}>
-      <Fade opacity={wash ? 1 : 0} style={last ? gradient(`linear-gradient(to bottom, ${last}42, ${last}00)`) : undefined} />
+    <View {...props} testID={testID} className={`${background} ${fading ? 'overflow-hidden' : ''} ${className}`} style={[style, wash && !fading ? washStyle(wash) : undefined]}>
+      {fading ? <Fade from={from} opacity={wash ? 1 : 0} style={washStyle(fading)} /> : null}
       {children}
     </View>
   );

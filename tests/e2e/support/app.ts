@@ -26,12 +26,14 @@ export class App {
   slider = (name: string) => this.page.getByRole('slider', { name });
   field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
   text = (text: string | RegExp) => this.page.getByText(text, { exact: true }).filter({ visible: true });
-  get sheet() { return this.page.getByRole('dialog'); }
+  get sheet() { return this.page.locator('[role=dialog]').filter({ visible: true }); }
   get toast() { return this.page.getByRole('alert'); }
 
   /** The status line of a tile or row, exactly. */
   shows = (id: string, status: string | RegExp, options?) => expect(this.tile(id).getByText(status, { exact: true })).toBeVisible(options);
   written = async () => (await this.standIn.writes()).map(({ iid, value }) => [iid, value]);
+  /** All that screen readers were told to say since the launch. */
+  spoken = (): Promise<string[]> => this.page.evaluate(() => globalThis.spoken);
   order = () => this.page.getByTestId(/^tile:/).evaluateAll(tiles => tiles.map(tile => tile.dataset.testid.slice(5)));
   stored = (key: string) => this.page.evaluate(name => localStorage.getItem(name), storageKey(key));
   store = (key: string, text: string) => this.page.evaluate(([name, value]) => localStorage.setItem(name, value), [storageKey(key), text]);
@@ -56,8 +58,13 @@ export class App {
 
   async add(...names: string[]) {
     await this.tap('Add widget');
-    for (const name of names)
+    await expect(this.sheet).toBeVisible();
+    for (const name of names) {
+      // Only the rows in sight exist.
+      if (await this.page.getByRole('checkbox', { name, exact: true }).count() === 0)
+        await this.sheet.getByRole('textbox').fill(name);
       await this.choose('checkbox', name);
+    }
     if (names.length === 0)
       await this.tap('Select all');
     await this.finish(/^Add \d+$/);

@@ -10,6 +10,31 @@ export async function devtools(page: Page) {
 
 export const pause = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
 
+/** The force that marks a touch of `tapAgain`. Its `radiusX` carries the gap, in seconds. */
+const HASTY = 0.5;
+
+/**
+ * A test taps far faster than a person decides, and the app would take that for double taps. So the page's events say that
+ * each touch came a second later than it did, but those of `tapAgain` exactly as soon as it says, however busy the machine is.
+ */
+export async function paceTouches(page: Page) {
+  await page.addInitScript((hasty) => {
+    let shift = 0;
+    let last = 0;
+    function restamp(event) {
+      const finger = event.changedTouches?.[0];
+      if (event.type === 'touchstart' && finger.force === hasty)
+        shift = last + finger.radiusX * 1000 - event.timeStamp;
+      else if (event.type === 'touchstart' || event.type === 'mousedown')
+        shift += 1000;
+      last = event.timeStamp + shift;
+      Object.defineProperty(event, 'timeStamp', { value: last });
+    }
+    for (const type of ['touchstart', 'touchend', 'touchcancel', 'mousedown', 'mouseup', 'click'])
+      addEventListener(type, restamp, { capture: true, passive: true });
+  }, HASTY);
+}
+
 export async function touch(page: Page, type: 'touchStart' | 'touchMove' | 'touchEnd', point?) {
   await (await devtools(page)).send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
 }
@@ -25,6 +50,18 @@ export async function press(page: Page, point, holdMs = 0) {
   await touch(page, 'touchStart', point);
   await pause(holdMs);
   await touch(page, 'touchEnd');
+}
+
+/** A touch that follows the last one by `gapMs`, as in a double tap. */
+export async function tapAgain(page: Page, point, gapMs: number, holdMs = 0) {
+  await pause(gapMs);
+  await press(page, { ...point, force: HASTY, radiusX: gapMs / 1000 }, holdMs);
+}
+
+export async function doubleTap(locator: Locator, gapMs = 150) {
+  const point = await pointIn(locator);
+  await press(locator.page(), point);
+  await tapAgain(locator.page(), point, gapMs);
 }
 
 export async function longPress(locator: Locator) {
@@ -45,7 +82,14 @@ export async function drag(page: Page, from, to, { holdMs = 0, durationMs = 400,
   await touch(page, 'touchEnd');
 }
 
-/** Drags a slider between two shares of its length. It rests at the end, as Chromium swallows the tap after a fling. */
+/** Where the centre of a slider's thumb is at this share of its range. */
+export async function pointOn(slider: Locator, share: number) {
+  const { x, y } = await pointIn(slider, 0);
+  const { width, height } = await slider.boundingBox();
+  return { x: x + height / 2 + share * (width - height), y };
+}
+
+/** Drags a slider between two shares of its range. It rests at the end, as Chromium swallows the tap after a fling. */
 export async function slide(slider: Locator, from: number, to: number, durationMs = 400) {
-  await drag(slider.page(), await pointIn(slider, from), await pointIn(slider, to), { durationMs, restMs: 100 });
+  await drag(slider.page(), await pointOn(slider, from), await pointOn(slider, to), { durationMs, restMs: 100 });
 }

@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
+import type { Frame } from '../sheet/sheet-host';
 import type { StackedSheet } from '../sheet/sheet-store';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fade } from '../fade';
-import { SheetRoomContext } from '../sheet/sheet-room';
+import { useFloor } from '../floor';
+import { Coverable } from '../sheet/coverable';
+import { SheetContext } from '../sheet/sheet-room';
 import { closeAllSheets, closeSheet, SLIDE_MS, useSheetWishes } from '../sheet/sheet-store';
-import { useKeyboardHeight } from '../use-keyboard-height';
+import { Touchable } from '../touchable';
 
-const WIDTH = 580;
+const WIDTH = 560;
 const WIDE = 1000;
 const GRABBER_HEIGHT = 16;
 const MAX_HEIGHT = 800;
+const TOP_GAP = 8;
 
-/** The second tap of a double tap, or the end of a long-press, must not close what has just opened. */
-const SETTLE_MS = 400;
+/** Toasts take no more from a sheet than leaves it this much. */
+const MIN_HEIGHT = 280;
 
 const motion = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
@@ -30,54 +34,64 @@ function Surface(): ReactNode {
   return <View className="pointer-events-none absolute inset-0 rounded-t-3xl bg-sheet" />;
 }
 
-export function SheetPanel({ sheet, leaving }: { sheet: StackedSheet; leaving: boolean }): ReactNode {
-  const ref = useRef<BottomSheet>(null);
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const keyboard = useKeyboardHeight();
-  const { guarded, wide } = useSheetWishes();
-  const [dimmed, setDimmed] = useState(false);
-  const [settledKey, setSettledKey] = useState<number>();
+type Props = { sheets: StackedSheet[]; leaving: boolean; frame: Frame };
 
-  useEffect(() => {
-    const timer = setTimeout(setSettledKey, SETTLE_MS, sheet.key);
-    return () => clearTimeout(timer);
-  }, [sheet.key]);
+export function SheetPanel({ sheets, leaving, frame }: Props): ReactNode {
+  const ref = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const keyboard = useFloor(floor => floor.keyboard);
+  const toasts = useFloor(floor => floor.toasts);
+  const topKey = sheets.at(-1)?.key ?? -1;
+  const { unsaved, wide } = useSheetWishes(wishes => wishes[topKey]) ?? {};
+  const [contentHeight, setContentHeight] = useState(0);
 
   useEffect(() => {
     if (leaving)
       ref.current?.close();
   }, [leaving]);
 
+  useEffect(() => {
+    if (leaving)
+      return;
+    useFloor.setState({ sheet: contentHeight + GRABBER_HEIGHT });
+    return () => useFloor.setState({ sheet: 0 });
+  }, [leaving, contentHeight]);
+
   const bottom = keyboard > 0 ? 0 : insets.bottom;
-  const room = Math.min(MAX_HEIGHT, window.height - insets.top - 8 - keyboard) - GRABBER_HEIGHT - bottom;
-  const margin = Math.max(0, (window.width - (wide ? WIDE : WIDTH)) / 2);
+  const free = frame.height - insets.top - TOP_GAP - keyboard;
+  const height = Math.min(MAX_HEIGHT, free, Math.max(free - toasts, MIN_HEIGHT));
+  const room = height - GRABBER_HEIGHT - bottom;
+  const margin = Math.max(0, (frame.width - (wide ? WIDE : WIDTH)) / 2);
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <Fade opacity={dimmed && !leaving ? 0.4 : 0} style={{ backgroundColor: 'black' }} />
-      <Pressable accessible={false} tabIndex={-1} className="absolute inset-0" onLayout={() => setDimmed(true)} onPress={() => settledKey === sheet.key && !guarded && closeSheet()} />
-      <BottomSheet
-        ref={ref}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={motion}
-        backgroundComponent={Surface}
-        handleComponent={Grabber}
-        bottomInset={keyboard}
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        enablePanDownToClose={!guarded}
-        onClose={leaving ? undefined : closeAllSheets}
-        style={{ marginHorizontal: margin }}
-      >
-        <BottomSheetView style={{ paddingBottom: bottom }}>
-          <SheetRoomContext key={sheet.key} value={room}>{sheet.content}</SheetRoomContext>
-        </BottomSheetView>
-      </BottomSheet>
-      {/* A double tap on the button that closed the sheet must not reach a tile. */}
-      {leaving && <View className="absolute inset-0" />}
-    </GestureHandlerRootView>
+    <Coverable covered={leaving} accessibilityViewIsModal={!leaving} className={`absolute inset-0 ${leaving ? 'pointer-events-none' : ''}`}>
+      <GestureHandlerRootView>
+        <Fade from={0} opacity={leaving ? 0 : 0.4} style={{ backgroundColor: 'black' }} />
+        <Touchable testID="sheet-backdrop" accessible={false} tabIndex={-1} className="absolute inset-0" onPress={unsaved ? undefined : closeSheet} />
+        <BottomSheet
+          ref={ref}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={motion}
+          backgroundComponent={Surface}
+          handleComponent={Grabber}
+          bottomInset={keyboard}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          enablePanDownToClose={!unsaved}
+          onClose={leaving ? undefined : closeAllSheets}
+          style={{ marginHorizontal: margin }}
+        >
+          <BottomSheetView style={{ paddingBottom: bottom }} onLayout={event => setContentHeight(event.nativeEvent.layout.height)}>
+            {sheets.map(({ key, content }) => (
+              <View key={key} collapsable={false} style={{ display: key === topKey ? 'flex' : 'none' }}>
+                <SheetContext value={{ key, showing: key === topKey && !leaving, room }}>{content}</SheetContext>
+              </View>
+            ))}
+          </BottomSheetView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Coverable>
   );
 }

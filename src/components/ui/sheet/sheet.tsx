@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import type { SheetWishes } from './sheet-store';
-import { useLayoutEffect } from 'react';
+import { use, useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWording } from '@/lib/i18n';
 import { DiscButton } from '../button';
 import { Text } from '../text';
-import { useSheetRoom } from './sheet-room';
-import { closeSheet, useSheetWishes } from './sheet-store';
-import { useDialogFocus } from './use-dialog-focus';
+import { Coverable } from './coverable';
+import { SheetContext } from './sheet-room';
+import { closeSheet, wish } from './sheet-store';
+import { useDialogFocus, useDialogs } from './use-dialog-focus';
 
 type Props = SheetWishes & {
   title: string;
@@ -17,25 +18,38 @@ type Props = SheetWishes & {
   footer?: ReactNode;
   /** The sheet takes all the room there is, and the content does its own scrolling. */
   fill?: boolean;
+  guarded?: boolean;
   children: ReactNode;
 };
 
-export function Sheet({ title, header, footer, fill, guarded, wide, children }: Props): ReactNode {
+export function Sheet({ title, header, footer, fill, guarded, unsaved = guarded, wide, children }: Props): ReactNode {
   const { t } = useWording();
-  const room = useSheetRoom();
-  const ref = useDialogFocus();
-  useLayoutEffect(() => useSheetWishes.setState({ guarded, wide }), [guarded, wide]);
+  const { key, showing, room } = use(SheetContext);
+  const ref = useDialogFocus(closeSheet, showing);
+  const covered = useDialogs(dialogs => dialogs.includes(ref) && dialogs.at(-1) !== ref);
+  useLayoutEffect(() => wish(key, { unsaved, wide }), [key, unsaved, wide]);
 
   return (
-    <View ref={ref} role="dialog" aria-modal aria-label={title} tabIndex={-1} onAccessibilityEscape={closeSheet} className="pb-3 web:outline-none" style={fill ? { height: room } : { maxHeight: room }}>
+    <Coverable
+      ref={ref}
+      covered={covered}
+      role="dialog"
+      aria-label={title}
+      tabIndex={-1}
+      onAccessibilityEscape={closeSheet}
+      className="pb-3 web:outline-none"
+      style={fill ? { height: room } : { maxHeight: room }}
+    >
       <View className="flex-row items-center gap-3 pr-3 pb-1 pl-6">
-        {header ?? <Text role="heading" aria-level={2} type="headline" className="flex-1">{title}</Text>}
+        <View className="flex-1 flex-row items-center">
+          {header ?? <Text role="heading" aria-level={2} type="headline" className="min-w-0 flex-1">{title}</Text>}
+        </View>
         <DiscButton kind="link" glyph="close" label={t('common.dismiss')} onPress={closeSheet} />
       </View>
       {fill
         ? <View className="flex-1 px-6">{children}</View>
         : <ScrollView contentContainerClassName="gap-4 px-6 py-2" keyboardShouldPersistTaps="handled">{children}</ScrollView>}
       {footer ? <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-6 pt-2">{footer}</View> : null}
-    </View>
+    </Coverable>
   );
 }

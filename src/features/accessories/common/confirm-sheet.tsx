@@ -1,26 +1,14 @@
 import type { ReactNode } from 'react';
 import type { Confirmation } from '@/stores/live';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { accents, Button, IconSquare, Sheet, Text } from '@/components/ui';
+import { accents, ArmingButton, Button, IconSquare, Sheet, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
-import { useConfirmation } from '@/stores/live';
-
-/** Longer than the gap in a double tap, whose second half must not land on Confirm. */
-const ARM_AFTER_MS = 700;
 
 const glyphs = { unlock: 'lock-open-variant', disarm: 'shield-off', scene: 'shield-alert' } as const;
 
 export function ConfirmSheet({ confirmation }: { confirmation: Confirmation }): ReactNode {
   const { t } = useWording();
   const { question, answer } = confirmation;
-  const open = useConfirmation(current => current === confirmation);
-  const [armed, setArmed] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(setArmed, ARM_AFTER_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
 
   const lines = question.kind === 'scene'
     ? question.risks.map(risk => t(`confirm.risk.${risk}`))
@@ -32,7 +20,7 @@ export function ConfirmSheet({ confirmation }: { confirmation: Confirmation }): 
       footer={(
         <>
           <Button label={t('common.cancel')} onPress={() => answer(false)} className="flex-1" />
-          <Button kind="primary" label={t('confirm.confirm')} disabled={!armed || !open} onPress={() => answer(true)} className="flex-1" />
+          <ArmingButton kind="primary" label={t('confirm.confirm')} onPress={() => answer(true)} className="flex-1" />
         </>
       )}
     >

@@ -21,6 +21,9 @@ type WeatherState = { status: WeatherStatus; locationDenied: boolean; source?: W
 
 const cache = createPersisted<WeatherCache | null>(null);
 
+// React Compiler knows a hook by its name, and would memoize a call of `cache.use`.
+const useStoredWeather = cache.use;
+
 export const useWeather = create<WeatherState>(() => ({ status: 'loading', locationDenied: false }));
 
 let latestRequest = 0;
@@ -41,7 +44,7 @@ export function useCity(): Place | undefined {
 /** The last reading, unless it is another place's. */
 export function useWeatherCache(): WeatherCache | undefined {
   const city = useCity();
-  return cache.use(cached => cached && (!city || isSamePlace(cached, city)) ? cached : undefined);
+  return useStoredWeather(cached => cached && (!city || isSamePlace(cached, city)) ? cached : undefined);
 }
 
 /** An answer that is still on its way no longer counts. */
@@ -104,7 +107,7 @@ async function lookUpWeather(): Promise<Outcome> {
   if (!place)
     return { status: 'needsCity' };
 
-  const cached = cache.use.getState();
+  const cached = useStoredWeather.getState();
   const usable = cached && isSamePlace(cached, place) ? cached : null;
   if (usable && isRecent(Date.parse(usable.fetchedAt)))
     return { status: 'fresh' };

@@ -10,6 +10,7 @@ import { accessoryTypes, sections } from '@/features/accessories/accessory-types
 import { byRoom } from '@/features/accessories/by-room';
 import { lastKnownOf } from '@/stores/layout/placement';
 import { parentLabel } from '@/types/accessory';
+import { categoryOf } from '@/types/layout';
 
 /** One row of the phone's lists. */
 export type PhoneEntry = PhoneTarget & {
@@ -52,7 +53,13 @@ export function addedEntries(items: PhoneItem[], groups: LightGroup[], all: Phon
   });
 }
 
-export const sectionOf = ({ lastKnown: { category } }: PhoneEntry): Section => category ? accessoryTypes[category].section : 'scenes';
+/** A removed accessory of a type that this release doesn't know is filed under Info. */
+export function sectionOf({ targetType, lastKnown }: PhoneEntry): Section {
+  if (targetType === 'scene')
+    return 'scenes';
+  const category = categoryOf(lastKnown);
+  return category ? accessoryTypes[category].section : 'info';
+}
 
 export function grouped(entries: PhoneEntry[], grouping: Grouping, wording: Wording): Titled<PhoneEntry>[] {
   function under(section: Section): Titled<PhoneEntry> {

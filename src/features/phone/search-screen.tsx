@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useMemo, useState } from 'react';
-import { Page, PageHeader, SearchField, Text } from '@/components/ui';
+import { Page, PageHeader, SearchField, Text, useAnnouncement } from '@/components/ui';
+import { UnsavedNotice } from '@/features/home-header/storage-notices';
 import { useWording } from '@/lib/i18n';
 import { useNavigator } from '@/lib/navigation';
 import { useLightGroups, usePhoneItems } from '@/stores/layout/phone-store';
@@ -23,13 +24,15 @@ export function SearchScreen(): ReactNode {
 
   const [text, setText] = useState('');
   const query = text.trim();
-  const found = search(query);
+  const found = query ? search(query) : [];
   const noResults = query !== '' && found.length === 0 ? t('phone.noResults', { query }) : undefined;
+  useAnnouncement(noResults);
   return (
     <Page>
       <PageHeader title={t('phone.search')} onBack={navigator.goBack} />
+      <UnsavedNotice />
       <SearchField onPage autoFocus label={t('phone.search')} placeholder={t('phone.searchPlaceholder')} value={text} onChangeText={setText} />
-      {found.length === 0 && <Text role="status" tone="muted" className="p-6 text-center">{noResults ?? t('phone.searchHelp')}</Text>}
+      {found.length === 0 && <Text tone="muted" className="p-6 text-center">{noResults ?? t('phone.searchHelp')}</Text>}
       <EntryList lists={[{ title: t('phone.results', { count: found.length }), entries: found }]} listKey={query} mode="both" showRoom />
     </Page>
   );

@@ -12,20 +12,35 @@ import { useConnection } from '@/stores/connection-store';
 import { sceneGlyph, useSceneRun } from './use-scene-run';
 
 const card = 'min-h-22 flex-1 items-center justify-center gap-1 rounded-lg p-1';
+const button = `${card} select-none active:opacity-60`;
 
 function SceneButton({ scene, onHold }: { scene: Scene; onHold?: () => void }): ReactNode {
   const { run, failed, status, glyph } = useSceneRun(scene);
   const tone = failed ? 'danger' : 'good';
+  const live = useTileMode() === 'live';
   return (
-    <Touchable role="button" aria-label={joined(scene.name, status)} disabled={useTileMode() !== 'live'} onPress={run} onLongPress={onHold} className={`${card} bg-mint select-none active:opacity-60`}>
+    <Touchable role="button" aria-label={joined(scene.name, status)} disabled={!live} onPress={run} onLongPress={onHold} className={`${button} bg-mint`}>
       <Glyph name={glyph ?? sceneGlyph(scene.name)} size={28} tone={tone} />
       <Text type="smallStrong" tone={tone} numberOfLines={status ? 1 : 2} className="text-center">{scene.name}</Text>
-      {status ? <Text aria-live="polite" type="caption" tone={tone}>{status}</Text> : null}
+      {status ? <Text type="caption" tone={tone}>{status}</Text> : null}
     </Touchable>
   );
 }
 
-export function ScenesTile({ widget: { customName, iconKey, sceneIds }, testID, customize }: PlainTileProps): ReactNode {
+/** It leads to the editor, where its place can be freed. */
+function RemovedScene({ name, onPress }: { name?: string; onPress?: () => void }): ReactNode {
+  const { t } = useWording();
+  const live = useTileMode() === 'live';
+  const removed = t('state.removed');
+  return (
+    <Touchable role="button" aria-label={joined(name, removed)} disabled={!live} onPress={onPress} className={`${button} border border-dashed border-outline`}>
+      {name ? <Text type="smallStrong" tone="muted" numberOfLines={2} className="text-center">{name}</Text> : null}
+      <Text type="caption" tone="muted">{removed}</Text>
+    </Touchable>
+  );
+}
+
+export function ScenesTile({ widget: { customName, iconKey, sceneIds, knownNames }, testID, customize }: PlainTileProps): ReactNode {
   const { t } = useWording();
   const scenes = useConnection(connection => connection.scenes);
   const name = customName || t('widget.scenes');
@@ -35,7 +50,7 @@ export function ScenesTile({ widget: { customName, iconKey, sceneIds }, testID, 
     const scene = scenes.find(candidate => candidate.id === id);
     return scene
       ? <SceneButton key={id} scene={scene} onHold={customize?.onPress} />
-      : <View key={id} className={`${card} border border-dashed border-outline`}><Text type="small" tone="muted">{t('state.removed')}</Text></View>;
+      : <RemovedScene key={id} name={knownNames?.[id]} onPress={customize?.onPress} />;
   });
 
   return (

@@ -1,6 +1,7 @@
 import type { GlyphName } from '@/lib/icons/glyphs';
 import type { Scene } from '@/types/home';
 import { create } from 'zustand';
+import { announce } from '@/components/ui';
 import { glyphFor } from '@/features/accessories/common/look';
 import { tick } from '@/lib/haptics';
 import { useWording } from '@/lib/i18n';
@@ -28,6 +29,9 @@ async function runAndShow(scene: Scene): Promise<void> {
   if (result === 'cancelled')
     return show(undefined);
 
+  // A failure has its toast.
+  if (result === 'ran')
+    announce(useWording.getState().t('scenes.ran'));
   const ended = { phase: result };
   show(ended);
   setTimeout(() => current() === ended && show(undefined), RESULT_SHOWN_MS);

@@ -1,32 +1,17 @@
 import type { ReactNode } from 'react';
 import type { EntryRowProps } from './row-mode';
-import type { Accessory } from '@/types/accessory';
-import type { PhoneItem } from '@/types/layout';
 import { openSheet } from '@/components/ui';
 import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { joined } from '@/features/accessories/common/look';
 import { DetailSheet } from '@/features/accessories/detail-sheet';
 import { lookOf } from '@/features/accessories/look-of';
-import { AccessoryEditor } from '@/features/widget-editor/accessory-editor';
 import { useWording } from '@/lib/i18n';
-import { updatePhoneItem } from '@/stores/layout/phone-store';
 import { sendCommand, useLiveAccessory, useWatch } from '@/stores/live';
+import { customizeAccessory } from '../customize-accessory';
 import { useMembership } from '../use-membership';
 import { MembershipButton } from './membership-button';
 import { RemovedRow } from './removed-row';
-import { RowPreview } from './row-preview';
-import { StateRow } from './state-row';
-
-function customize(accessory: Accessory, { id, customName, iconKey }: PhoneItem): void {
-  openSheet(
-    <AccessoryEditor
-      accessory={accessory}
-      initial={{ customName, iconKey }}
-      renderStates={(states, name, icon) => <RowPreview name={name} looks={states.map(state => lookOf(state, useWording.getState(), icon))} />}
-      onSave={draft => updatePhoneItem(id, draft)}
-    />,
-  );
-}
+import { StateRow } from '@/features/accessories/state-row';
 
 export function AccessoryRow({ entry, mode, showRoom }: EntryRowProps): ReactNode {
   const wording = useWording();
@@ -43,7 +28,7 @@ export function AccessoryRow({ entry, mode, showRoom }: EntryRowProps): ReactNod
     return <StateRow {...shared} role="checkbox" checked={item !== undefined} onPress={toggle} />;
 
   const { quick } = accessoryTypes[accessory.category];
-  const onCustomize = item && (() => customize(accessory, item));
+  const onCustomize = item && (() => customizeAccessory(id));
   return (
     <StateRow
       {...shared}

@@ -3,7 +3,7 @@ import type { LightChoice } from './light-choices';
 import type { LightGroup } from '@/types/layout';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, closeSheet, Sheet, Text } from '@/components/ui';
+import { Button, closeSheet, Sheet, Text, useAnnouncement } from '@/components/ui';
 import { joined } from '@/features/accessories/common/look';
 import { NameField } from '@/features/widget-editor/components/name-field';
 import { useWording } from '@/lib/i18n';
@@ -38,6 +38,7 @@ export function GroupEditorSheet({ group }: { group?: LightGroup }): ReactNode {
   const name = cleanName(text);
   const tooFew = lights.filter(({ id }) => memberIds.includes(id)).length < MIN_GROUP_SIZE;
   const lightsHint = t(lights.length < MIN_GROUP_SIZE ? 'group.tooFewLights' : 'group.needsTwo');
+  useAnnouncement(attempted && tooFew && lightsHint);
   const changed = name !== (group?.name ?? '') || memberIds.join() !== (group?.memberIds.join() ?? '');
 
   function save(): void {
@@ -58,11 +59,11 @@ export function GroupEditorSheet({ group }: { group?: LightGroup }): ReactNode {
     </>
   );
   return (
-    <Sheet fill wide={sideways} title={t(group ? 'group.edit' : 'group.new')} guarded={changed} footer={!sideways && buttons}>
+    <Sheet fill wide={sideways} title={t(group ? 'group.edit' : 'group.new')} unsaved={changed} footer={!sideways && buttons}>
       <View className={`flex-1 ${sideways ? 'flex-row gap-8' : 'gap-2'}`}>
         <ScrollView keyboardShouldPersistTaps="handled" style={sideways ? { flex: 1 } : { flexGrow: 0 }} contentContainerClassName="grow gap-1">
           <NameField value={text} onChange={setText} placeholder={t('group.namePlaceholder')} error={attempted && !name ? t('group.needsName') : undefined} />
-          <Text aria-live="polite" type="small" tone={attempted && tooFew ? 'danger' : 'muted'}>{lightsHint}</Text>
+          <Text type="small" tone={attempted && tooFew ? 'danger' : 'muted'}>{lightsHint}</Text>
           {sideways && <View className="mt-auto flex-row flex-wrap gap-3 pt-2">{buttons}</View>}
         </ScrollView>
         <View className="-mx-4 flex-1">

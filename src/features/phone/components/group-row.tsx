@@ -7,7 +7,7 @@ import { MIN_GROUP_SIZE } from '@/types/layout';
 import { commandAll, describeGroup, useMembers } from '../light-group';
 import { useMembership } from '../use-membership';
 import { GroupSheet } from './group-sheet';
-import { StateRow } from './state-row';
+import { StateRow } from '@/features/accessories/state-row';
 
 export function GroupRow({ entry }: EntryRowProps): ReactNode {
   const wording = useWording();

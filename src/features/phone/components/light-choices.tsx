@@ -14,7 +14,7 @@ export function LightChoices({ lights, group, value, onChange }: Props): ReactNo
   const { t } = useWording();
   const removed = (group?.memberIds ?? [])
     .filter(id => !lights.some(light => light.id === id))
-    .map(id => ({ id, title: t('category.light'), detail: t('state.removed') }));
+    .map(id => ({ id, title: group?.knownNames?.[id] ?? t('category.light'), detail: t('state.removed') }));
   return (
     <FlashList
       data={[...removed, ...lights]}

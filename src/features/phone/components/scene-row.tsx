@@ -17,7 +17,7 @@ import { useMembership } from '../use-membership';
 import { MembershipButton } from './membership-button';
 import { RemovedRow } from './removed-row';
 import { RowPreview } from './row-preview';
-import { StateRow } from './state-row';
+import { StateRow } from '@/features/accessories/state-row';
 
 function restingLook(scene: Scene, iconKey: string | undefined, { t }: Wording): Look {
   return { status: t('category.scene'), glyph: sceneGlyph(scene.name, iconKey), accent: accents.green };

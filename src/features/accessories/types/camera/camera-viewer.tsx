@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ControlProps } from '../../common/look';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { DiscButton, Text, Touchable, usePageMetrics } from '@/components/ui';
+import { DiscButton, Text, Touchable, useAnnouncement, useDialogFocus, usePageMetrics } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { displayName } from '@/stores/layout/customization';
 import { takeSnapshot, useLiveAccessory, useSnapshots } from '@/stores/live';
@@ -32,8 +32,18 @@ function EnlargedCamera({ accessory }: ControlProps): ReactNode {
   const { snapshot, status } = useCamera(accessory, true);
   const { busy, refresh } = useRefresh(accessory.id);
   const name = displayName(accessory);
+  const ref = useDialogFocus(closeCameraViewer);
+  useAnnouncement(busy && t('camera.refreshing'));
   return (
-    <View role="dialog" aria-modal aria-label={name} tabIndex={-1} onAccessibilityEscape={closeCameraViewer} className="absolute inset-0 web:outline-none">
+    <View
+      ref={ref}
+      role="dialog"
+      aria-label={name}
+      tabIndex={-1}
+      collapsable={false}
+      onAccessibilityEscape={closeCameraViewer}
+      className="absolute inset-0 web:outline-none"
+    >
       <CameraPicture id={accessory.id} snapshot={snapshot} fit="contain" />
       <Touchable role="button" aria-label={t('common.dismiss')} onPress={closeCameraViewer} className="absolute inset-0 web:-outline-offset-2" />
       <View pointerEvents="box-none" className="flex-1 flex-row items-end justify-between gap-3" style={{ paddingBottom: bottom, paddingHorizontal: side }}>
@@ -47,8 +57,8 @@ function EnlargedCamera({ accessory }: ControlProps): ReactNode {
   );
 }
 
-/** Fills its parent with a snapshot, which any tap closes. It lies over `children`, which screen readers skip meanwhile. */
-export function CameraViewer({ children }: { children?: ReactNode }): ReactNode {
+/** Fills its parent with a snapshot, which any tap closes. It belongs after `SheetHost`, which hides what lies beneath from screen readers. */
+export function CameraViewer(): ReactNode {
   const id = useViewedCamera();
   const accessory = useLiveAccessory(id ?? undefined);
   const removed = id !== null && !accessory;
@@ -58,10 +68,5 @@ export function CameraViewer({ children }: { children?: ReactNode }): ReactNode 
       closeCameraViewer();
   }, [removed]);
 
-  return (
-    <>
-      {children ? <View aria-hidden={accessory !== undefined} collapsable={false} className="flex-1">{children}</View> : null}
-      {accessory && <EnlargedCamera key={accessory.id} accessory={accessory} />}
-    </>
-  );
+  return accessory && <EnlargedCamera key={accessory.id} accessory={accessory} />;
 }

@@ -10,4 +10,4 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', temperatureUnit: 'celsius' }],
   getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
 }));
-jest.mock('@/components/ui/toast', () => ({ showToast: jest.fn() }));
+jest.mock('@/components/ui/toast', () => ({ ...jest.requireActual('@/components/ui/toast'), showToast: jest.fn() }));

@@ -114,6 +114,7 @@ export class App {
   get texts() { return this.root.texts; }
   get sheet() { return this.root.all.find(({ role }) => role === 'dialog'); }
   get toasts() { return this.root.all.filter(({ role }) => role === 'alert').map(({ texts }) => texts[0]); }
+  get componentNames() { return this.process.tree.componentNames(); }
   get keyboard() { return this.process.keyboard; }
 
   /** The views of this role that VoiceOver can reach. */
@@ -157,8 +158,7 @@ export class App {
 
   /** What a finger at this point would land on. Nothing of the app is under the keyboard or outside the window. */
   viewAt(point: Point) {
-    const { width, height } = this.system.window;
-    const inSight = point.x >= 0 && point.x < width && point.y >= 0 && point.y < height - this.keyboard.height;
+    const inSight = point.x >= 0 && point.x < this.system.window.width && point.y >= 0 && point.y < this.keyboard.floor;
     return inSight ? hitTest(this.root, point) : undefined;
   }
 
@@ -169,7 +169,7 @@ export class App {
       if (isHit())
         break;
       const { frame, centre, scrolled } = scroller;
-      const middle = (frame.y + Math.min(frame.y + frame.height, this.system.window.height - this.keyboard.height)) / 2;
+      const middle = (frame.y + Math.min(frame.y + frame.height, this.keyboard.floor)) / 2;
       this.process.scrollTo(scroller, { x: scrolled.x + view.centre.x - centre.x, y: scrolled.y + view.centre.y - middle });
       await pass(100);
     }
@@ -254,11 +254,12 @@ export class App {
     await pass(PAUSE_MS);
   }
 
-  /** Drags from a slider's middle to this share of its track. */
+  /** Drags a slider's thumb to this share of its way. The thumb is as wide as the track is high. */
   async slide(name: Name, share: number) {
     const slider = this.find('slider', name);
-    const from = await this.reveal(slider);
-    await this.drag(from, { x: slider.frame.x + slider.frame.width * share, y: from.y });
+    const { y } = await this.reveal(slider);
+    const { x, width, height } = slider.frame;
+    await this.drag({ x: slider.all.at(-1).centre.x, y }, { x: x + height / 2 + (width - height) * share, y });
   }
 
   /** Taps the input, which raises the keyboard, and replaces its text. */

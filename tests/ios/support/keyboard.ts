@@ -12,9 +12,12 @@ export function createKeyboard({ system, emit, send }: Wiring) {
   let input: View | undefined;
   let timer: ReturnType<typeof setTimeout>;
 
+  /** In the window's coordinates, as React Native gives it. */
+  const top = () => system.window.height + system.gapBelow - height;
+
   function announce(phase: 'Will' | 'Did') {
     const name = `keyboard${phase}${height > 0 ? 'Show' : 'Hide'}`;
-    const endCoordinates = { screenX: 0, screenY: system.screen.height - height, width: system.screen.width, height: height || system.keyboardHeight };
+    const endCoordinates = { screenX: 0, screenY: top(), width: system.screen.width, height: height || system.keyboardHeight };
     const frames = { startCoordinates: endCoordinates, endCoordinates, duration: SLIDE_MS, easing: 'keyboard', isEventFromThisApp: true };
     emit(`keyboard${phase}ChangeFrame`, frames);
     emit(name, frames);
@@ -47,6 +50,8 @@ export function createKeyboard({ system, emit, send }: Wiring) {
 
   return {
     get height() { return height; },
+    /** Where what can be seen of the window ends. */
+    get floor() { return Math.min(top(), system.window.height); },
     get input() { return input; },
     focus,
     blur: (view: View) => view === input && focus(undefined),

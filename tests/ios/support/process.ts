@@ -34,7 +34,7 @@ export function startProcess(system: System, homeKit: HomeDriver, missingClasses
   function scrollTo(scroller: View, { x, y }: Point) {
     const content = scroller.children.at(-1).layout;
     const { width, height } = scroller.layout;
-    const underKeyboard = Math.max(0, scroller.frame.y + height - (system.window.height - keyboard.height));
+    const underKeyboard = Math.max(0, scroller.frame.y + height - keyboard.floor);
     const inset = scroller.props.automaticallyAdjustKeyboardInsets ? underKeyboard : 0;
     const within = (offset: number, most: number) => Math.max(0, Math.min(offset, most));
     const contentOffset = { x: within(x, content.width - width), y: within(y, content.height + inset - height) };

@@ -7,6 +7,8 @@ import { applyStyle, createYogaNode, measureText } from './yoga';
 /** React's immutable record of a view. */
 type ShadowNode = { view: View; props: object; children: ShadowNode[] };
 
+type Fiber = { type?: { name?: string }; return?: Fiber };
+
 type Host = {
   size: () => { width: number; height: number; fontScale: number };
   onCommand: (view: View, name: string, args: unknown[]) => void;
@@ -23,12 +25,12 @@ const CONTINUOUS_EVENTS = new Set(['topTouchMove', 'topScroll']);
 export function createShadowTree(host: Host) {
   const root = new View(ROOT_TAG, 'RootView', layOut);
   root.yoga = createYogaNode();
-  const fibers = new WeakMap<View, unknown>();
+  const fibers = new WeakMap<View, Fiber>();
   const committed = new WeakMap<View, ShadowNode>();
   const setDirectly = new WeakMap<View, object>();
   const reported = new WeakMap<View, string>();
   const mounted = new Set<View>();
-  let dispatch: (fiber: unknown, type: string, payload: object) => void;
+  let dispatch: (fiber: Fiber, type: string, payload: object) => void;
   let eventPriority = priority.default;
   let layoutIsDue = false;
   let reportIsDue = false;
@@ -190,5 +192,18 @@ export function createShadowTree(host: Host) {
     unstable_getCurrentEventPriority: () => eventPriority,
   };
 
-  return { root, uiManager, dom, send, invalidate };
+  /** The names of the React components that are mounted. */
+  function componentNames() {
+    const names = new Set<string>();
+    const seen = new Set();
+    for (const view of mounted) {
+      for (let fiber = fibers.get(view); fiber && !seen.has(fiber); fiber = fiber.return) {
+        seen.add(fiber);
+        names.add(fiber.type?.name);
+      }
+    }
+    return names;
+  }
+
+  return { root, uiManager, dom, send, invalidate, componentNames };
 }

@@ -15,6 +15,8 @@ export function createSystem(model: Model) {
     screen: { width, height },
     /** Smaller than the screen in Split View, Slide Over and Stage Manager. */
     window: { width, height },
+    /** How far above the screen's edge the window ends, as it can in Stage Manager. */
+    gapBelow: 0,
     fontScale: 1,
     locale: { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', temperatureUnit: 'celsius' },
     calendar: { timeZone: 'Europe/London', uses24hourClock: true as boolean | null },

@@ -14,6 +14,8 @@ const THUMB = 48;
 type Props = {
   label: string;
   value: number | undefined;
+  /** Shown and spoken while there is no value. */
+  noValue?: string;
   grid: Grid;
   describe: (value: number) => string;
   /** One colour fills the track up to the thumb. Several colour all of it. */
@@ -39,14 +41,14 @@ function stridesOn({ min, max, step }: Grid): Record<string, number | undefined>
   };
 }
 
-export function Slider({ label, value, grid, describe, colours, onMove, onCommit }: Props): ReactNode {
+export function Slider({ label, value, noValue = '—', grid, describe, colours, onMove, onCommit }: Props): ReactNode {
   const [width, setWidth] = useState(0);
   // While a finger holds the thumb, nothing else moves it.
   const [held, setHeld] = useState<number>();
   const { min, max } = grid;
   const shown = held ?? value;
   const share = clamp(((shown ?? min) - min) / (max - min || 1), 0, 1);
-  const text = shown === undefined ? '—' : describe(shown);
+  const text = shown === undefined ? noValue : describe(shown);
 
   // The thumb's centre travels between two half thumbs from the track's ends.
   const travel = Math.max(1, width - THUMB);
@@ -107,7 +109,7 @@ export function Slider({ label, value, grid, describe, colours, onMove, onCommit
             className="pointer-events-none h-12 items-end justify-center rounded-full px-1"
             style={{ width: centre + THUMB / 2, backgroundColor: colours.length === 1 && share > 0 ? colours[0] : undefined }}
           >
-            <View className="size-10 rounded-full bg-white shadow-md" />
+            {shown !== undefined && <View className="size-10 rounded-full bg-white shadow-md" />}
           </View>
         </View>
       </DragSurface>

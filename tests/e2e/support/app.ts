@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { StandInControls } from '../../../src/lib/home/stand-in/stand-in';
 import { expect } from '@playwright/test';
-import { longPress } from './touch';
+import { longPress, pause } from './touch';
 
 export const homeOf = (accessories, scenes = []) => ({ id: 'home', name: 'Test Home', isPrimary: true, accessories, scenes });
 
@@ -80,6 +80,18 @@ export class App {
   async finish(name: string | RegExp = 'Dismiss') {
     await this.tap(name);
     await expect(this.sheet).toHaveCount(0);
+  }
+
+  /** Scrolls the dashboard to a tile, which exists only while it is near the screen. */
+  async reach(id: string) {
+    const grid = this.page.getByTestId('tile-grid');
+    await grid.evaluate(scroller => scroller.scrollTop = 0);
+    await expect(async () => {
+      await pause(100);
+      if (await this.tile(id).count() === 0)
+        await grid.evaluate(scroller => scroller.scrollTop += scroller.clientHeight);
+      await this.tile(id).scrollIntoViewIfNeeded({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
   }
 
   async details(id: string) {

@@ -17,6 +17,19 @@ const layers = [
   ['types'],
 ].map(layer => layer.map(path => path.includes('*') ? `./src/${path}` : `./src/${path}/**`));
 
+const engineZones = [
+  {
+    target: './src/{features,components}/**',
+    from: ['./src/stores/live/engine/**', './src/stores/live/live-store*', './src/lib/home/{home-gateway,driver}*', './src/lib/home/{native,stand-in}/**', './modules/**'],
+    message: 'Screens reach the home through @/stores/live, whose commands pass the confirmation gate.',
+  },
+  {
+    target: ['./src/stores/live/engine/**', './src/lib/home/*.ts'],
+    from: ['./src/components/**', './src/lib/i18n/**', './src/stores/*.ts', './src/stores/layout/**'],
+    message: 'The engine and the gateway know nothing of screens, wording or layouts.',
+  },
+];
+
 export default antfu(
   {
     react: true,
@@ -49,7 +62,7 @@ export default antfu(
       'ts/no-explicit-any': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', {
-        zones: layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })),
+        zones: [...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })), ...engineZones],
       }],
       'better-tailwindcss/no-unknown-classes': 'error',
       'better-tailwindcss/no-conflicting-classes': 'error',

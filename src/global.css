@@ -30,6 +30,7 @@
   --color-on-accent: #1b1b1b;
   --color-on-picture: #ffffff;
   --color-picture: #111827;
+  --color-emergency: #b91c1c;
 }
 
 @layer theme {
@@ -37,7 +38,7 @@
     @variant light {
       --color-tile: #ffffff;
       --color-tile-edge: #ffffff;
-      --color-dormant: #f0f0f0;
+      --color-dormant: #e4e5e8;
       --color-sheet: #ffffff;
       --color-well: #eef0f4;
       --color-press: #0000001a;
@@ -46,17 +47,18 @@
       --color-mint: #def5ec;
       --color-ink: #1b1b1b;
       --color-on-ink: #ffffff;
-      --color-muted: #616161;
+      --color-muted: #5c5c5c;
       --color-go: #3f6212;
-      --color-good: #047857;
+      --color-good: #046c4e;
       --color-cool: #1d4ed8;
+      --color-heat: #9a3412;
       --color-danger: #b91c1c;
     }
 
     @variant dark {
       --color-tile: #1a1a1c;
       --color-tile-edge: #292929;
-      --color-dormant: #111112;
+      --color-dormant: #050506;
       --color-sheet: #262626;
       --color-well: #353538;
       --color-press: #ffffff1a;
@@ -69,6 +71,7 @@
       --color-go: #a3e635;
       --color-good: #6ee7b7;
       --color-cool: #93c5fd;
+      --color-heat: #fdba74;
       --color-danger: #fc9292;
     }
   }

@@ -1,26 +1,35 @@
-import { loadAsync } from 'expo-font';
-import { fonts, loadDeferredParts } from '@/components/ui';
+import { closeAllSheets, loadDeferredParts } from '@/components/ui';
+import { homeRules } from '@/features/accessories/accessory-types';
 import { presentConfirmations } from '@/features/accessories/common/present-confirmations';
+import { presentOutcome } from '@/features/accessories/present-outcome';
 import { loadIconLibrary } from '@/features/widget-editor/icon-library';
+import { followForeground } from '@/lib/foreground';
 import { createHomeGateway } from '@/lib/home/home-gateway';
+import { useWording } from '@/lib/i18n';
+import { systemClock } from '@/lib/time/timers';
 import { localWeatherSource } from '@/lib/weather/weather-source';
-import { startConnection } from '@/stores/connection-store';
+import { startConnection, useConnection } from '@/stores/connection-store';
 import { useWeather } from '@/stores/weather-store';
 import { pickDriver } from './pick-driver';
 
-/** Starts what runs outside React. False where this build has no way to reach a home. */
-export function start(): boolean {
-  // Asked for first, so that they arrive while the rest starts.
-  loadAsync(fonts).catch(console.error);
+/** Starts what runs outside React. The result stops it. */
+export function start(): (() => void) | undefined {
   const driver = pickDriver();
-  if (!driver)
-    return false;
+  if (!driver) {
+    useConnection.setState({ status: 'noDriver' });
+    return undefined;
+  }
   useWeather.setState({ source: localWeatherSource });
-  presentConfirmations();
-  startConnection(createHomeGateway(driver));
+  const gateway = createHomeGateway(driver, homeRules, category => useWording.getState().t(`category.${category}`));
 
-  // Kept off the way to the first tiles, yet ready before the first long-press.
-  setTimeout(loadDeferredParts, 800);
-  setTimeout(loadIconLibrary, 1200);
-  return true;
+  const stops = [
+    followForeground(),
+    startConnection({ gateway, rules: homeRules, clock: systemClock, onOutcome: presentOutcome }),
+    presentConfirmations(),
+    closeAllSheets,
+    // Kept off the way to the first tiles, yet ready before the first long-press.
+    systemClock.after(800, loadDeferredParts),
+    systemClock.after(1200, loadIconLibrary),
+  ];
+  return () => stops.forEach(stop => stop());
 }

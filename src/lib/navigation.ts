@@ -5,6 +5,7 @@ export type Routes = {
   Home: undefined;
   Settings: undefined;
   Homes: undefined;
+  Faults: undefined;
   Browse: undefined;
   Add: undefined;
   Search: undefined;

@@ -9,12 +9,14 @@ export type ClimateMode = 'off' | 'heat' | 'cool' | 'auto';
 export type AlarmMode = 'home' | 'away' | 'night' | 'disarmed';
 
 /** Temperatures are Celsius; colour temperature is in mired. */
-type CharacteristicValues = {
+export type CharacteristicValues = {
   on: boolean;
   brightness: number;
   hue: number;
   saturation: number;
   colorTemperature: number;
+  /** Which of the two a lamp with colour and warmth shows. HomeKit doesn't say, so it is worked out. */
+  lampMode: 'colour' | 'warmth';
   speed: number;
   temperature: number;
   humidity: number;
@@ -27,10 +29,16 @@ type CharacteristicValues = {
   targetPosition: number;
   movement: 'closing' | 'opening' | 'stopped';
   hold: boolean;
+  tilt: number;
+  targetTilt: number;
   lockState: 'unlocked' | 'locked' | 'jammed' | 'unknown';
   lockTarget: 'unlocked' | 'locked';
   alarmState: AlarmMode | 'triggered';
   alarmTarget: AlarmMode;
+  inactive: boolean;
+  faulty: boolean;
+  batteryLow: boolean;
+  batteryLevel: number;
 };
 
 export type Characteristic = keyof CharacteristicValues;
@@ -74,9 +82,9 @@ export type Unsupported = Pick<Accessory, 'id' | 'name' | 'roomName'>;
 export type LiveAccessory = Accessory & {
   /** A command awaits the framework's answer. */
   pending: boolean;
-  /** A curtain, lock or alarm is on its way to its target. */
+  /** It is on its way to the target that `characteristics` holds. */
   travelling: boolean;
-  /** A lock or alarm whose state may be stale, until it is read again. */
+  /** Its values may be stale, until it is read again. */
   updating: boolean;
 };
 

@@ -1,46 +1,70 @@
+import { homeRules } from '@/features/accessories/accessory-types';
 import { lookOf } from '@/features/accessories/look-of';
+import { presentOutcome } from '@/features/accessories/present-outcome';
+import { useFaults } from '@/lib/faults';
+import { useForeground } from '@/lib/foreground';
 import { createHomeGateway } from '@/lib/home/home-gateway';
 import { createStandIn } from '@/lib/home/stand-in/stand-in';
 import { useWording } from '@/lib/i18n';
+import { systemClock } from '@/lib/time/timers';
 import { chooseHome, finishOnboarding, startConnection } from '@/stores/connection-store';
-import { sendCommand } from '@/stores/live/commands';
-import { useLiveAccessories } from '@/stores/live/live-store';
-import { watchAccessories } from '@/stores/live/sync';
+import { sendCommand, useLiveAccessories } from '@/stores/live';
+import { useEngine } from '@/stores/live/live-store';
 
 jest.useFakeTimers();
 
-export const { driver, controls } = createStandIn({ homes: [] });
-startConnection(createHomeGateway(driver));
+// Each home has a stand-in of its own. These two lead to the present one.
+export const driver = {};
+export const controls = {};
+
+/** What the engine has reported since the home was entered. */
+export const outcomes = [];
+
+let stop;
 
 export const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
 export const live = (id: string) => useLiveAccessories.getState()[id];
-export const statusOf = (id: string) => lookOf(live(id), useWording.getState()).status;
+export const look = (id: string) => lookOf(live(id), useWording.getState());
+export const statusOf = (id: string) => look(id).status;
+export const writes = () => controls.writes();
+export const valuesWritten = () => writes().map(({ value }) => value);
+export const watch = (ids: string[]) => useEngine.getState().watch(ids);
 
-let homes = 0;
-let firstWrite = 0;
-let stopWatching;
+export function leaveHome() {
+  stop?.();
+  stop = undefined;
+}
 
-/** The writes since the home was entered. */
-export const writes = () => controls.writes().slice(firstWrite);
+/** Starts the app's stores on a home of these devices, all of them watched and read. */
+export async function enterHome(accessories, scenes = [], { latencyMs = 60 } = {}) {
+  leaveHome();
+  jest.clearAllTimers();
+  const standIn = createStandIn({ latencyMs, homes: [{ id: 'home', name: 'Home', accessories, scenes }] });
+  Object.assign(driver, standIn.driver);
+  Object.assign(controls, standIn.controls);
+  outcomes.length = 0;
+  useFaults.setState([], true);
+  useForeground.setState(true);
 
-/** Moves to a new home of these devices, all of them watched and read. */
-export async function enterHome(accessories, scenes = []) {
-  stopWatching?.();
-  await pass(30_000);
-  accessories.forEach(({ aid }) => controls.behave(aid, {}));
-  const id = `home-${++homes}`;
-  controls.setHomes([{ id, name: id, accessories, scenes }]);
+  function onOutcome(outcome) {
+    outcomes.push(outcome);
+    presentOutcome(outcome);
+  }
+  stop = startConnection({ gateway: createHomeGateway(driver, homeRules, String), rules: homeRules, clock: systemClock, onOutcome });
   await finishOnboarding();
-  await chooseHome(id);
-  stopWatching = watchAccessories(Object.keys(useLiveAccessories.getState()));
-  firstWrite = controls.writes().length;
-  await pass(1000);
-  return id;
+  await chooseHome('home');
+  watch(Object.keys(useLiveAccessories.getState()));
+  await pass(2000);
+}
+
+export function returnFromBackground() {
+  useForeground.setState(false);
+  useForeground.setState(true);
 }
 
 /** What a finger on the tile does. */
 export function tapTile(id: string) {
-  const { action } = lookOf(live(id), useWording.getState());
+  const { action } = look(id);
   if (action)
     sendCommand(id, action.changes);
 }

@@ -18,17 +18,23 @@ function over(top, share, bottom) {
   return colord(Object.fromEntries([...'rgb'].map(channel => [channel, a[channel] * share + b[channel] * (1 - share)]))).toHex();
 }
 
+const { alert, ...pastels } = accents;
+
 it.each(Object.entries({ light, dark }))('text meets WCAG AA on every %s surface and background', (theme, tokens) => {
   const pages = Object.values(backgrounds).filter(background => background.theme === theme).flatMap(({ page, glows }) => [page, ...glows]);
   // A tile's text starts below its middle, where the wash has lost half of its strength.
-  const washes = Object.values(accents).map(accent => over(accent, 0.13, tokens.tile));
+  const washes = Object.values(pastels).map(accent => over(accent, 0.13, tokens.tile));
   const surfaces = ['tile', 'dormant', 'sheet', 'well', 'mint'].map(name => tokens[name]);
   expect(pages).toHaveLength(9);
-  expect(failing(['ink', 'muted', 'go', 'good', 'cool', 'danger'].map(name => tokens[name]), [...pages, ...surfaces, ...washes])).toEqual([]);
+  expect(failing(['ink', 'muted', 'go', 'good', 'cool', 'heat', 'danger'].map(name => tokens[name]), [...pages, ...surfaces, ...washes])).toEqual([]);
   expect(failing([tokens['on-ink']], [tokens.ink])).toEqual([]);
 });
 
 it('ink meets WCAG AA on lime, on every accent and on any lamp\'s colour', () => {
-  expect(failing([shared['on-accent']], [shared.lime, ...Object.values(accents)])).toEqual([]);
+  expect(failing([shared['on-accent']], [shared.lime, ...Object.values(pastels)])).toEqual([]);
   fc.assert(fc.property(fc.nat(360), fc.nat(100), (hue, saturation) => failing([shared['on-accent']], [lampColour({ hue, saturation })]).length === 0), { numRuns: 1000 });
+});
+
+it('white meets WCAG AA on both reds', () => {
+  expect(failing([shared['on-picture']], [shared.emergency, alert])).toEqual([]);
 });

@@ -5,16 +5,17 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Text } from 'react-native';
 import { toneClass } from './tones';
 
-type Props = { name: GlyphName; size?: number; tone?: Tone; className?: string };
+type Props = { name: GlyphName; size?: number; tone?: Tone; fill?: string; className?: string; testID?: string };
 
 /** Draws from the icon font directly: a dashboard has hundreds, and their colour comes from the theme's classes. */
-export function Glyph({ name, size = 24, tone = 'ink', className = '' }: Props): ReactNode {
+export function Glyph({ name, size = 24, tone = 'ink', fill, className = '', testID }: Props): ReactNode {
   return (
     <Text
       aria-hidden
+      testID={testID}
       allowFontScaling={false}
-      className={`text-center select-none ${toneClass[tone]} ${className}`}
-      style={{ fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: size, lineHeight: size }}
+      className={`shrink-0 text-center select-none ${toneClass[tone]} ${className}`}
+      style={{ fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: size, lineHeight: size, ...fill && { backgroundColor: fill } }}
     >
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { GlyphName } from '@/lib/icons/glyphs';
 import { View } from 'react-native';
 import { Glyph } from './glyph';
+import { accents } from './palette';
 
 export type IconSquareProps = {
   glyph: GlyphName;
@@ -11,15 +12,24 @@ export type IconSquareProps = {
   small?: boolean;
 };
 
+/** The square is the glyph's own background, which spares every tile and row a view. */
 export function IconSquare({ glyph, accent, badge, small }: IconSquareProps): ReactNode {
+  const square = (
+    <Glyph
+      testID="icon"
+      name={glyph}
+      size={small ? 22 : 28}
+      tone={accent === accents.alert ? 'onPicture' : accent ? 'onAccent' : 'muted'}
+      fill={accent}
+      className={`rounded-xl bg-well native:overflow-hidden ${small ? 'w-9 py-1.75' : 'w-11 py-2'}`}
+    />
+  );
+  if (!badge)
+    return square;
   return (
-    <View testID="icon" className={`items-center justify-center rounded-xl bg-well ${small ? 'size-9' : 'size-11'}`} style={accent ? { backgroundColor: accent } : undefined}>
-      <Glyph name={glyph} size={small ? 22 : 28} tone={accent ? 'onAccent' : 'muted'} />
-      {badge && (
-        <View testID={`badge:${badge}`} className="absolute -right-1.5 -bottom-1.5 size-5 items-center justify-center rounded-full bg-ink">
-          <Glyph name={badge} size={13} tone="onInk" />
-        </View>
-      )}
+    <View className={small ? 'w-9' : 'w-11'}>
+      {square}
+      <Glyph testID={`badge:${badge}`} name={badge} size={14} tone="ink" className="absolute -right-1.5 -bottom-1.5 w-5.5 rounded-full border border-outline bg-tile py-0.75 native:overflow-hidden" />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 // The colours that are computed with or drawn in gradients. All others are tokens in `global.css`.
 
-/** Pastels that sit under an ink icon, the same by day and by night. */
+/** What sits under an icon, the same by day and by night: pastels under ink, and `alert` under white. */
 export const accents = {
   lime: '#bef071',
   amber: '#fcd168',
@@ -10,6 +10,7 @@ export const accents = {
   blue: '#92c0fc',
   ice: '#cfe6ff',
   green: '#72e0b8',
+  alert: '#dc2626',
 };
 
 export type Background = { theme: 'light' | 'dark'; page: string; glows: [left: string, right: string] };

@@ -6,6 +6,7 @@ import { toneClass } from './tones';
 
 const typeClass = {
   caption: 'font-medium text-caption',
+  captionStrong: 'font-semibold text-caption',
   overline: 'font-semibold text-caption tracking-wide uppercase',
   note: 'font-regular text-small',
   small: 'font-medium text-small',
@@ -15,6 +16,7 @@ const typeClass = {
   name: 'font-semibold text-body',
   headline: 'font-semibold text-headline',
   subtitle: 'font-semibold text-subtitle',
+  alert: 'font-bold text-subtitle',
   title: 'font-bold text-title',
   display: 'font-bold text-display tracking-tight',
   numeral: 'font-semibold text-numeral tracking-tighter',

@@ -4,6 +4,7 @@ export const toneClass = {
   go: 'text-go',
   good: 'text-good',
   cool: 'text-cool',
+  heat: 'text-heat',
   danger: 'text-danger',
   onInk: 'text-on-ink',
   onAccent: 'text-on-accent',

@@ -1,10 +1,13 @@
 import type { AccessoryType } from './common/look';
+import type { HomeRules } from '@/lib/home/type-rules';
 import type { Category } from '@/types/accessory';
 import { alarmType } from './types/alarm';
 import { cameraType } from './types/camera';
 import { sensorType, thermostatType } from './types/climate';
 import { curtainType } from './types/curtain';
+import { doorRules } from './types/curtain/curtain-rules';
 import { fanType } from './types/fan';
+import { garageDoorRules } from './types/garage/garage-rules';
 import { lightType } from './types/light';
 import { lockType } from './types/lock';
 import { switchType } from './types/switch';
@@ -26,3 +29,6 @@ export const accessoryTypes: Record<Category, AccessoryType & { section: Section
   lock: { ...lockType, section: 'security' },
   alarm: { ...alarmType, section: 'security' },
 };
+
+/** What start-up hands to the gateway and the engine, which name no type themselves. */
+export const homeRules: HomeRules = { types: accessoryTypes, untiled: [doorRules, garageDoorRules] };

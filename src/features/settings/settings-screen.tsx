@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { accents, Glyph, openSheet, Page, PageHeader, PageScroll, Row, RowGroup, Segmented } from '@/components/ui';
 import { CitySheet } from '@/features/info/city-sheet';
+import { useLocationDenied } from '@/features/info/use-location-denied';
+import { useFaults } from '@/lib/faults';
 import { isTablet } from '@/lib/form-factor';
 import { languages, useWording } from '@/lib/i18n';
 import { useNavigator } from '@/lib/navigation';
@@ -16,6 +18,8 @@ export function SettingsScreen(): ReactNode {
   const navigator = useNavigator();
   const homeName = useConnection(({ home }) => home?.name);
   const { keepAwake, locale, temperatureUnit, locationMode, manualCityName } = useSettings();
+  const faultCount = useFaults(faults => faults.length);
+  const deviceLocation = useLocationDenied() ? t('weather.denied') : t('settings.deviceLocation');
   const system = { value: 'system', label: t('settings.system') } as const;
 
   return (
@@ -26,7 +30,7 @@ export function SettingsScreen(): ReactNode {
           <Row title={t('settings.switchHome')} detail={homeName} icon={{ glyph: 'home-switch-outline', accent: accents.lime }} accessory={chevron} onPress={() => navigator.navigate('Homes')} />
           <Row
             title={t('settings.location')}
-            detail={locationMode === 'manual' ? manualCityName : t('settings.deviceLocation')}
+            detail={locationMode === 'manual' ? manualCityName : deviceLocation}
             icon={{ glyph: 'map-marker-outline', accent: accents.blue }}
             accessory={chevron}
             onPress={() => openSheet(<CitySheet />)}
@@ -44,6 +48,17 @@ export function SettingsScreen(): ReactNode {
             <Segmented<string> label={t('settings.language')} segments={[system, ...Object.entries(languages).map(([value, label]) => ({ value, label }))]} value={locale} onChange={choice => updateSettings({ locale: choice })} />
           </View>
         </RowGroup>
+        <View className="pt-4">
+          <RowGroup>
+            <Row
+              title={t('faults.title')}
+              detail={faultCount > 0 ? t('faults.count', { count: faultCount }) : t('faults.none')}
+              icon={{ glyph: 'text-box-search-outline', accent: accents.violet }}
+              accessory={chevron}
+              onPress={() => navigator.navigate('Faults')}
+            />
+          </RowGroup>
+        </View>
       </PageScroll>
     </Page>
   );

@@ -1,6 +1,6 @@
 import type { RawCharacteristic, RawValue } from './driver';
-import type { Characteristic, Limits, Value } from '@/types/accessory';
-import { characteristicType as hap, isIntegerFormat } from './hap-types';
+import type { Characteristic, CharacteristicValues, Limits, Value } from '@/types/accessory';
+import { isIntegerFormat } from './hap-types';
 import { gridLimits, setpointLimits, snap } from './limits';
 
 /** Carries one HomeKit characteristic to our value and back. */
@@ -12,7 +12,15 @@ export type Codec = {
   limits: (source: RawCharacteristic) => Omit<Limits, 'writable'>;
 };
 
-function flag(characteristic: Characteristic, usualFormat: string): Codec {
+type Holding<T> = { [Key in Characteristic]: CharacteristicValues[Key] extends T ? Key : never }[Characteristic];
+type Range = [min: number, max: number];
+
+export const PERCENT: Range = [0, 100];
+export const CELSIUS: Range = [-100, 200];
+
+const finite = (limit: number | undefined): number | undefined => Number.isFinite(limit) ? limit : undefined;
+
+export function flag(characteristic: Holding<boolean>, usualFormat: 'bool' | 'uint8' = 'bool'): Codec {
   return {
     characteristic,
     decode: raw => raw === true || raw === 1 ? true : raw === false || raw === 0 ? false : undefined,
@@ -25,63 +33,41 @@ function flag(characteristic: Characteristic, usualFormat: string): Codec {
   };
 }
 
+/** A read-only flag that HomeKit words the other way round. */
+export function negatedFlag(characteristic: Holding<boolean>): Codec {
+  const plain = flag(characteristic);
+  return { ...plain, decode: raw => plain.decode(raw) === undefined ? undefined : !raw, encode: () => undefined };
+}
+
 /** `labels` are indexed by HomeKit's number. */
-function choice(characteristic: Characteristic, labels: Value[]): Codec {
+export function choice<Key extends Holding<string>>(characteristic: Key, labels: CharacteristicValues[Key][]): Codec {
+  const values: Value[] = labels;
   return {
     characteristic,
-    decode: raw => typeof raw === 'number' ? labels[raw] : undefined,
-    encode: (value, limits) => limits.allowed?.includes(value) ? labels.indexOf(value) : undefined,
-    limits: ({ min = 0, max = labels.length - 1, validValues }) => ({
-      min,
-      max,
-      step: 1,
-      allowed: labels.filter((_, code) => code >= min && code <= max && (!validValues?.length || validValues.includes(code))),
-    }),
+    decode: raw => typeof raw === 'number' ? values[raw] : undefined,
+    encode: (value, limits) => limits.allowed?.includes(value) ? values.indexOf(value) : undefined,
+    limits: (source) => {
+      const min = finite(source.min) ?? 0;
+      const max = finite(source.max) ?? values.length - 1;
+      const isValid = (code: number): boolean => code >= min && code <= max && (!source.validValues?.length || source.validValues.includes(code));
+      return { min, max, step: 1, allowed: values.filter((_, code) => isValid(code)) };
+    },
   };
 }
 
-type Range = [min: number, max: number];
-
 /** `usual` stands in for limits that the device leaves out; a report outside `plausible` is malformed. */
-function quantity(characteristic: Characteristic, usual: Range, plausible: Range = usual, toGrid = gridLimits): Codec {
+export function quantity(characteristic: Holding<number>, usual: Range, plausible: Range = usual, toGrid = gridLimits): Codec {
   return {
     characteristic,
     decode: raw => typeof raw === 'number' && raw >= plausible[0] && raw <= plausible[1] ? raw : undefined,
     encode: (value, limits) => typeof value === 'number' && Number.isFinite(value) ? snap(value, limits) : undefined,
-    limits: ({ min = usual[0], max = usual[1], step, format, validValues }) => ({
-      ...toGrid(min, max, isIntegerFormat(format) ? Math.max(1, Math.round(step ?? 1)) : step),
-      allowed: validValues?.length ? validValues : undefined,
-    }),
+    limits: ({ min, max, step, format, validValues }) => {
+      const ownStep = isIntegerFormat(format) ? Math.max(1, Math.round(finite(step) ?? 1)) : finite(step);
+      return { ...toGrid(finite(min) ?? usual[0], finite(max) ?? usual[1], ownStep), allowed: validValues?.length ? validValues : undefined };
+    },
   };
 }
 
-const PERCENT: Range = [0, 100];
-const CELSIUS: Range = [-100, 200];
-const setpoint = (characteristic: Characteristic, usual: Range): Codec => quantity(characteristic, usual, CELSIUS, setpointLimits);
-
-export const codecs: Record<string, Codec> = {
-  [hap.on]: flag('on', 'bool'),
-  [hap.active]: flag('on', 'uint8'),
-  [hap.brightness]: quantity('brightness', PERCENT),
-  [hap.hue]: quantity('hue', [0, 360]),
-  [hap.saturation]: quantity('saturation', PERCENT),
-  [hap.colorTemperature]: quantity('colorTemperature', [140, 500], [1, 2000]),
-  [hap.speed]: quantity('speed', PERCENT),
-  [hap.temperature]: quantity('temperature', CELSIUS),
-  [hap.humidity]: quantity('humidity', PERCENT),
-  [hap.targetTemperature]: setpoint('targetTemperature', [10, 38]),
-  [hap.heatThreshold]: setpoint('heatThreshold', [0, 25]),
-  [hap.coolThreshold]: setpoint('coolThreshold', [10, 35]),
-  [hap.thermostatMode]: choice('mode', ['off', 'heat', 'cool', 'auto']),
-  [hap.thermostatActivity]: choice('activity', ['idle', 'heating', 'cooling']),
-  [hap.heaterCoolerMode]: choice('mode', ['auto', 'heat', 'cool']),
-  [hap.heaterCoolerActivity]: choice('activity', ['idle', 'idle', 'heating', 'cooling']),
-  [hap.position]: quantity('position', PERCENT),
-  [hap.targetPosition]: quantity('targetPosition', PERCENT),
-  [hap.movement]: choice('movement', ['closing', 'opening', 'stopped']),
-  [hap.hold]: flag('hold', 'bool'),
-  [hap.lockState]: choice('lockState', ['unlocked', 'locked', 'jammed', 'unknown']),
-  [hap.lockTarget]: choice('lockTarget', ['unlocked', 'locked']),
-  [hap.alarmState]: choice('alarmState', ['home', 'away', 'night', 'disarmed', 'triggered']),
-  [hap.alarmTarget]: choice('alarmTarget', ['home', 'away', 'night', 'disarmed']),
-};
+export function setpoint(characteristic: Holding<number>, usual: Range): Codec {
+  return quantity(characteristic, usual, CELSIUS, setpointLimits);
+}

@@ -1,3 +1,4 @@
+import { homeRules } from '@/features/accessories/accessory-types';
 import fc from 'fast-check';
 import { createHomeGateway } from './home-gateway';
 import { alarm, camera, device, fan, heaterCooler, hygrometer, light, lock, outlet, thermometer, thermostat, wallSwitch } from './stand-in/blueprints';
@@ -5,7 +6,7 @@ import { createStandIn } from './stand-in/stand-in';
 
 async function open(...accessories) {
   const { driver, controls } = createStandIn({ latencyMs: 0, homes: [{ id: 'home', name: 'Home', accessories }] });
-  const gateway = createHomeGateway(driver);
+  const gateway = createHomeGateway(driver, homeRules, String);
   return { gateway, controls, ...await gateway.getAccessories('home') };
 }
 
@@ -42,7 +43,7 @@ it('files a switch where its owner shows it', async () => {
 });
 
 it('counts a faucet\'s heater as unsupported', async () => {
-  expect(await of({ type: 'D7', linked: [20], parts: [] }, heaterCooler())).toMatchObject({ accessories: [], unsupported: [{ id: '1.20' }, { id: '1.10' }] });
+  expect(await of({ type: 'D7', linked: [20], parts: [] }, heaterCooler())).toMatchObject({ accessories: [], unsupported: [{ id: '1.10' }, { id: '1.20' }] });
 });
 
 it('reads a heater-cooler\'s mode 0 as auto, and gives it no target', async () => {
@@ -96,4 +97,27 @@ it('writes any target inside any thermostat\'s limits', async () => {
     const raw = await rawWrite(thermostat({ range: [min, max, step] }), 'targetTemperature', wanted);
     expect(Math.abs(raw - Math.min(max, Math.max(min, wanted)))).toBeLessThan(1);
   }));
+});
+
+it('numbers accessories that would look the same, by id and not by HomeKit\'s order', async () => {
+  const twins = [9, 10, 2].map(aid => device(aid, 'Smart Lock', 'Hall', lock()));
+  for (const listed of [twins, [...twins].reverse()]) {
+    const { accessories } = await open(...listed, device(3, 'Smart Lock', 'Garden', lock()));
+    expect(Object.fromEntries(accessories.map(({ id, name }) => [id, name])))
+      .toEqual({ '2.10': 'Smart Lock 1', '9.10': 'Smart Lock 2', '10.10': 'Smart Lock 3', '3.10': 'Smart Lock' });
+  }
+});
+
+it('names an accessory after its type where neither it nor its parent has a name', async () => {
+  expect((await open(device(1, ' ', 'Hall', fan()))).accessories[0].name).toBe('fan');
+});
+
+it('gives one accessory for two services with one id', async () => {
+  const lamp = device(1, 'Lamp', 'Hall', light());
+  expect((await open({ ...lamp, services: [...lamp.services, lamp.services[1]] })).accessories).toMatchObject([{ id: '1.10', name: 'Lamp' }]);
+});
+
+it('takes a limit that is not a finite number as absent', async () => {
+  const odd = withPart(light({ brightness: 5 }), 1, { minValue: Number.NaN, maxValue: Infinity, minStep: Number.NaN });
+  expect((await of(odd)).accessories[0].limits.brightness).toMatchObject({ min: 0, max: 100, step: 1, writable: true });
 });

@@ -1,24 +1,18 @@
 import type { RawAction } from './driver';
-import { characteristicType as hap, serviceType, shortType } from './hap-types';
+import type { HomeRules, Risk } from './type-rules';
+import { shortType } from './hap-types';
 
-/** Why a scene must be confirmed before it runs. */
-export type SceneRisk = 'unlock' | 'disarm' | 'open' | 'unreadable';
+export type SceneRisk = Risk | 'unreadable';
 
-// Each test lists the safe values, so that a value we don't understand counts as a risk.
-export function riskOf({ serviceType: service, characteristicType, value }: RawAction): SceneRisk | undefined {
-  if (service === undefined || characteristicType === undefined || value === undefined || value === null)
+/** Puts a scene's action to the same `risk` as a tap. */
+export function riskOfAction({ types, untiled }: HomeRules, { serviceType, characteristicType, value }: RawAction): SceneRisk | undefined {
+  if (serviceType === undefined || characteristicType === undefined || value === undefined || value === null)
     return 'unreadable';
 
-  switch (shortType(characteristicType)) {
-    case hap.lockTarget:
-      return value === 1 ? undefined : 'unlock';
-    case hap.alarmTarget:
-      return value === 0 || value === 1 || value === 2 ? undefined : 'disarm';
-    case hap.doorTarget:
-      return value === 1 ? undefined : 'open';
-    case hap.targetPosition:
-      return shortType(service) === serviceType.door && value !== 0 ? 'open' : undefined;
-    default:
-      return undefined;
-  }
+  const verdicts = [...Object.values(types).map(type => type.rules), ...untiled].flatMap(({ services, risk }) => services.flatMap(({ type, codecs }) => {
+    const codec = codecs[shortType(characteristicType)];
+    return codec ? [{ type, risk: risk(codec.characteristic, codec.decode(value)) }] : [];
+  }));
+  // A bolt can sit in a vendor's service too. There, any type that knows the characteristic may object.
+  return (verdicts.find(({ type }) => type === shortType(serviceType)) ?? verdicts.find(({ risk }) => risk))?.risk;
 }

@@ -6,10 +6,11 @@ import { tick } from '@/lib/haptics';
 import { useTileMode } from './tile-mode';
 
 const surfaces = {
-  normal: 'border-tile-edge',
-  dormant: 'border-dashed border-outline',
-  loud: 'border-danger',
-  picture: 'overflow-hidden border-picture',
+  normal: 'border-tile-edge bg-tile',
+  dormant: 'border-dashed border-outline bg-dormant',
+  open: 'border-ink bg-ink',
+  emergency: 'border-emergency bg-emergency',
+  picture: 'overflow-hidden border-picture bg-picture',
 };
 
 type Props = {
@@ -19,6 +20,8 @@ type Props = {
   surface?: keyof typeof surfaces;
   wash?: string;
   onPress?: () => void;
+  /** A quick second tap counts too. */
+  repeats?: boolean;
   /** A long-press, which screen readers offer as an action. A tile with nothing else to do does it on a tap too. */
   hold?: Action;
   /** Buttons over the tile. They are its siblings, because a button can't hold buttons. */
@@ -26,7 +29,7 @@ type Props = {
   children: ReactNode;
 };
 
-export function TileFrame({ testID, label, surface = 'normal', wash, onPress, hold, buttons, children }: Props): ReactNode {
+export function TileFrame({ testID, label, surface = 'normal', wash, onPress, repeats, hold, buttons, children }: Props): ReactNode {
   const live = useTileMode() === 'live';
   const layout = 'min-h-11 grow justify-between gap-1 p-3 select-none';
 
@@ -37,7 +40,6 @@ export function TileFrame({ testID, label, surface = 'normal', wash, onPress, ho
 
   return (
     <WashedView testID={testID} wash={wash} className={`min-h-36 grow rounded-xl border ${surfaces[surface]}`}>
-      {surface === 'dormant' && <View className="absolute inset-0 rounded-xl bg-dormant" />}
       {live && (onPress || hold)
         ? (
             <Touchable
@@ -46,8 +48,9 @@ export function TileFrame({ testID, label, surface = 'normal', wash, onPress, ho
               accessibilityActions={hold && [{ name: 'hold', label: hold.label }]}
               onAccessibilityAction={onHold}
               onPress={onPress ?? hold?.onPress}
+              repeats={repeats}
               onLongPress={onHold}
-              className={`${layout} rounded-xl active:bg-press web:-outline-offset-2`}
+              className={`${layout} rounded-xl ${surface === 'open' ? 'active:opacity-60' : 'active:bg-press'} web:-outline-offset-2`}
             >
               {children}
             </Touchable>

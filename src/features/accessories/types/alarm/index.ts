@@ -2,8 +2,11 @@ import type { AccessoryType } from '../../common/look';
 import { accents } from '@/components/ui';
 import { AlarmDetails } from './alarm-details';
 import { describeAlarm } from './describe-alarm';
+import { alarmRules } from './alarm-rules';
 
 export const alarmType: AccessoryType = {
+  rules: alarmRules,
+  keepsStateInTrouble: true,
   describe: describeAlarm,
   emblem: { glyph: 'shield-home-outline', accent: accents.red },
   icons: () => ['home-shield', 'shield', 'alarm-panel', 'siren', 'shield-check', 'night-shield', 'bell', 'motion-sensor'],

@@ -5,8 +5,11 @@ import { Readings } from './readings';
 import { activeSetpoints } from './setpoints';
 import { QuickSteps } from './step-button';
 import { ThermostatDetails } from './thermostat-details';
+import { sensorRules } from './climate-rules';
+import { thermostatRules } from './climate-rules';
 
 export const sensorType: AccessoryType = {
+  rules: sensorRules,
   describe: describeSensor,
   emblem: { glyph: 'thermometer', accent: accents.orange },
   icons: () => ['thermometer', 'humidity', 'indoor-temperature', 'outdoor-temperature', 'water-temperature', 'frost', 'gauge', 'water-drop'],
@@ -15,6 +18,7 @@ export const sensorType: AccessoryType = {
 };
 
 export const thermostatType: AccessoryType = {
+  rules: thermostatRules,
   describe: describeThermostat,
   emblem: { glyph: 'thermostat', accent: accents.orange },
   icons: () => ['thermostat', 'radiator', 'air-conditioner', 'floor-heating', 'heat-pump', 'flame', 'snowflake', 'wall-thermostat', 'boiler', 'fireplace'],

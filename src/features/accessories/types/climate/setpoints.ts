@@ -1,6 +1,6 @@
 import type { Accessory, ClimateMode, Values } from '@/types/accessory';
 import type { TemperatureUnit } from '@/types/settings';
-import { stepSetpoint } from '@/lib/temperature';
+import { formatDegrees, stepSetpoint } from '@/lib/temperature';
 
 export type Setpoint = 'targetTemperature' | 'heatThreshold' | 'coolThreshold';
 
@@ -34,9 +34,10 @@ export function activeSetpoints(accessory: Accessory): Setpoint[] {
     return [];
   if (mode === 'auto' && thresholds.length === 2)
     return thresholds;
-  if (has('targetTemperature'))
-    return ['targetTemperature'];
-  return thresholds.filter(threshold => mode === 'auto' || threshold === `${mode}Threshold`);
+  const ofMode = thresholds.filter(threshold => mode === 'auto' || threshold === `${mode}Threshold`);
+  // A heater-cooler works to its thresholds, and to a target only where that is all it has.
+  const usesTarget = has('targetTemperature') && (accessory.variant !== 'heaterCooler' || thresholds.length === 0);
+  return usesTarget ? ['targetTemperature'] : ofMode;
 }
 
 /** The setpoint after a press of − or +, or `undefined` where the button is disabled. */
@@ -47,6 +48,11 @@ export function pressed(accessory: Accessory, setpoint: Setpoint, direction: 1 |
   if (next === undefined || activeSetpoints(accessory).length < 2)
     return next;
   const { heatThreshold = -Infinity, coolThreshold = Infinity } = characteristics;
-  const passes = setpoint === 'heatThreshold' ? direction > 0 && next > coolThreshold : direction < 0 && next < heatThreshold;
-  return passes ? undefined : next;
+  const otherEnd = setpoint === 'heatThreshold' ? coolThreshold : heatThreshold;
+  const inwards = (setpoint === 'heatThreshold') === (direction > 0);
+  if (!inwards || !limits)
+    return next;
+  // The ends stay a step apart, on the device and as they are shown.
+  const gap = (otherEnd - next) * direction;
+  return gap < limits.step - 0.01 || formatDegrees(next, unit) === formatDegrees(otherEnd, unit) ? undefined : next;
 }

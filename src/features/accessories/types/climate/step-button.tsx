@@ -18,7 +18,8 @@ export function StepButton({ accessory, setpoint, direction, name, big }: Props)
     sendCommand(accessory.id, { [setpoint]: next }, 'step');
   }
 
-  return <DiscButton big={big} glyph={direction > 0 ? 'plus' : 'minus'} label={t(direction > 0 ? 'action.warmer' : 'action.cooler', { name })} disabled={next === undefined} onPress={step} />;
+  const label = t(direction > 0 ? 'action.warmer' : 'action.cooler', { name });
+  return <DiscButton repeats big={big} glyph={direction > 0 ? 'plus' : 'minus'} label={label} disabled={next === undefined} onPress={step} />;
 }
 
 export function QuickSteps({ accessory, name }: ControlProps & { name: string }): ReactNode {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Segmented, Text } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { sendCommand } from '@/stores/live';
+import { SpeedSlider } from '../../common/speed-slider';
 import { Readings } from './readings';
 import { activeSetpoints, modeChoices, modeOf } from './setpoints';
 import { StepButton } from './step-button';
@@ -39,6 +40,7 @@ export function ThermostatDetails({ accessory }: ControlProps): ReactNode {
           onChange={mode => sendCommand(accessory.id, choices.find(choice => choice.mode === mode)?.changes ?? {})}
         />
       )}
+      <SpeedSlider accessory={accessory} />
       <Readings accessory={accessory} />
     </>
   );

@@ -6,6 +6,7 @@ import { useWording } from '@/lib/i18n';
 import { sendCommand } from '@/stores/live';
 import { percent } from '../../common/look';
 import { CurtainPicture } from './curtain-picture';
+import { TiltSlider } from './tilt-slider';
 
 export function CurtainDetails({ accessory }: ControlProps): ReactNode {
   const { t } = useWording();
@@ -24,6 +25,7 @@ export function CurtainDetails({ accessory }: ControlProps): ReactNode {
           </View>
         </>
       )}
+      <TiltSlider accessory={accessory} />
     </>
   );
 }

@@ -4,8 +4,9 @@ import type { Gesture } from '@/stores/live';
 import { colord } from 'colord';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
-import { DragSurface, Drawing, gradient, Touchable } from '@/components/ui';
+import { DragSurface, Drawing, gradient, Text, Touchable } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
+import { joined } from '../../common/look';
 
 const SIZE = 168;
 const RADIUS = SIZE / 2;
@@ -22,6 +23,7 @@ const swatches = {
   purple: { hue: 275, saturation: 85 },
   pink: { hue: 325, saturation: 65 },
   white: { hue: 0, saturation: 0 },
+  warmWhite: { hue: 32, saturation: 38 },
 };
 
 type Colour = { hue: number; saturation: number };
@@ -41,10 +43,20 @@ function pointOf({ hue, saturation }: Colour): { left: number; top: number } {
 // Shows until a browser has loaded Skia, which draws over it. React Native has no conic gradients, and needs none.
 const browserWheel = Platform.OS !== 'web' ? undefined : gradient('radial-gradient(closest-side, #fff, #fff0), conic-gradient(from 90deg, #f00, #ff0, #0f0, #0ff, #00f, #f0f, #f00)');
 
-export function ColourWheel({ value, onChange }: { value?: Colour; onChange: (colour: Colour, gesture: Gesture) => void }): ReactNode {
+type Props = {
+  value?: Colour;
+  /** The lamp shows its warmth instead. */
+  unused: boolean;
+  /** For a lamp that has no warmth of its own. */
+  offersWarmWhite: boolean;
+  onChange: (colour: Colour, gesture: Gesture) => void;
+};
+
+export function ColourWheel({ value, unused, offersWarmWhite, onChange }: Props): ReactNode {
   const { t } = useWording();
   const [held, setHeld] = useState<Colour>();
-  const shown = held ?? value;
+  const shown = held ?? (unused ? undefined : value);
+  const names = (Object.keys(swatches) as (keyof typeof swatches)[]).filter(name => offersWarmWhite || name !== 'warmWhite');
 
   function onPoint(point: Point, done: boolean): void {
     setHeld(done ? undefined : colourAt(point));
@@ -54,13 +66,18 @@ export function ColourWheel({ value, onChange }: { value?: Colour; onChange: (co
   return (
     <View className="flex-row flex-wrap items-center justify-evenly gap-x-2 gap-y-4 py-2">
       <DragSurface onPoint={onPoint} onCancel={() => setHeld(undefined)}>
-        <View testID="colour-wheel" accessible role="img" aria-label={t('control.colourWheel')} className="rounded-full" style={[{ width: SIZE, height: SIZE }, browserWheel]}>
+        <View testID="colour-wheel" accessible role="img" aria-label={joined(t('control.colourWheel'), unused && t('control.notInUse'))} className="rounded-full" style={[{ width: SIZE, height: SIZE }, browserWheel]}>
           <Drawing kind="hues" size={SIZE} />
+          {unused && !held && (
+            <View className="pointer-events-none absolute inset-0 items-center justify-center rounded-full bg-white/60">
+              <Text type="smallStrong" tone="onAccent">{t('control.notInUse')}</Text>
+            </View>
+          )}
           {shown && <View className="pointer-events-none absolute size-7 rounded-full border-3 border-white shadow-md" style={{ ...pointOf(shown), backgroundColor: paint(shown) }} />}
         </View>
       </DragSurface>
-      <View className="w-37 flex-row flex-wrap gap-2">
-        {(Object.keys(swatches) as (keyof typeof swatches)[]).map(name => (
+      <View className={`flex-row flex-wrap gap-2 ${offersWarmWhite ? 'w-63' : 'w-37'}`}>
+        {names.map(name => (
           <Touchable
             key={name}
             role="button"

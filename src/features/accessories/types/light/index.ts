@@ -3,8 +3,10 @@ import { accents } from '@/components/ui';
 import { powerLook } from '../../common/power-look';
 import { lampColour } from './lamp-colour';
 import { LightDetails } from './light-details';
+import { lightRules } from './light-rules';
 
 export const lightType: AccessoryType = {
+  rules: lightRules,
   describe: (accessory, wording) => powerLook(accessory, wording, {
     accent: lampColour(accessory.characteristics),
     on: 'lightbulb-on',

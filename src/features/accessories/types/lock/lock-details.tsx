@@ -12,8 +12,8 @@ export function LockDetails({ accessory: { id, characteristics, limits } }: Cont
       {characteristics.lockState === 'jammed' && <Text tone="danger">{t('control.jammedHelp')}</Text>}
       {limits.lockTarget?.writable && (
         <View className="flex-row gap-3">
-          <Button kind="primary" label={t('action.lock')} glyph="key-variant" onPress={() => sendCommand(id, { lockTarget: 'locked' })} className="flex-1" />
-          <Button label={t('action.unlock')} glyph="lock-open-variant-outline" onPress={() => sendCommand(id, { lockTarget: 'unlocked' })} className="flex-1" />
+          <Button kind="primary" label={t('action.lock')} onPress={() => sendCommand(id, { lockTarget: 'locked' })} className="flex-1" />
+          <Button label={t('action.unlock')} onPress={() => sendCommand(id, { lockTarget: 'unlocked' })} className="flex-1" />
         </View>
       )}
     </>

@@ -2,8 +2,10 @@ import type { AccessoryType } from '../../common/look';
 import { accents } from '@/components/ui';
 import { powerLook } from '../../common/power-look';
 import { PowerRow } from '../../common/power-row';
+import { switchRules } from './switch-rules';
 
 export const switchType: AccessoryType = {
+  rules: switchRules,
   describe: (accessory, wording) => powerLook(accessory, wording, accessory.variant === 'outlet'
     ? { accent: accents.lime, on: 'power-plug', off: 'power-plug-outline' }
     : { accent: accents.lime, on: 'toggle-switch', off: 'toggle-switch-off-outline' }),

@@ -1,4 +1,4 @@
-export const categories = ['light', 'thermostat', 'sensor', 'curtain', 'camera', 'switch', 'fan', 'lock', 'alarm'] as const;
+export const categories = ['light', 'thermostat', 'sensor', 'curtain', 'camera', 'switch', 'fan', 'lock', 'alarm', 'garage'] as const;
 
 export type Category = (typeof categories)[number];
 
@@ -35,6 +35,9 @@ export type CharacteristicValues = {
   lockTarget: 'unlocked' | 'locked';
   alarmState: AlarmMode | 'triggered';
   alarmTarget: AlarmMode;
+  doorState: 'open' | 'closed' | 'opening' | 'closing' | 'stopped';
+  doorTarget: 'open' | 'closed';
+  obstructed: boolean;
   inactive: boolean;
   faulty: boolean;
   batteryLow: boolean;

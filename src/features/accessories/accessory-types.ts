@@ -7,7 +7,7 @@ import { sensorType, thermostatType } from './types/climate';
 import { curtainType } from './types/curtain';
 import { doorRules } from './types/curtain/curtain-rules';
 import { fanType } from './types/fan';
-import { garageDoorRules } from './types/garage/garage-rules';
+import { garageType } from './types/garage';
 import { lightType } from './types/light';
 import { lockType } from './types/lock';
 import { switchType } from './types/switch';
@@ -28,7 +28,8 @@ export const accessoryTypes: Record<Category, AccessoryType & { section: Section
   fan: { ...fanType, section: 'switches' },
   lock: { ...lockType, section: 'security' },
   alarm: { ...alarmType, section: 'security' },
+  garage: { ...garageType, section: 'security' },
 };
 
 /** What start-up hands to the gateway and the engine, which name no type themselves. */
-export const homeRules: HomeRules = { types: accessoryTypes, untiled: [doorRules, garageDoorRules] };
+export const homeRules: HomeRules = { types: accessoryTypes, untiled: [doorRules] };

@@ -1,4 +1,6 @@
-export const categories = ['light', 'thermostat', 'sensor', 'curtain', 'camera', 'switch', 'fan', 'lock', 'alarm', 'garage'] as const;
+const detectors = ['contact', 'motion', 'occupancy', 'leak', 'smoke', 'carbonMonoxide'] as const;
+
+export const categories = ['light', 'thermostat', 'sensor', 'curtain', 'camera', 'switch', 'fan', 'lock', 'alarm', 'garage', ...detectors] as const;
 
 export type Category = (typeof categories)[number];
 
@@ -38,6 +40,8 @@ export type CharacteristicValues = {
   doorState: 'open' | 'closed' | 'opening' | 'closing' | 'stopped';
   doorTarget: 'open' | 'closed';
   obstructed: boolean;
+  /** A two-state sensor's state. For a contact, true is open. */
+  detected: boolean;
   inactive: boolean;
   faulty: boolean;
   batteryLow: boolean;

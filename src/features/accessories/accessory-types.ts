@@ -6,6 +6,7 @@ import { cameraType } from './types/camera';
 import { sensorType, thermostatType } from './types/climate';
 import { curtainType } from './types/curtain';
 import { doorRules } from './types/curtain/curtain-rules';
+import { carbonMonoxideType, contactType, leakType, motionType, occupancyType, smokeType } from './types/detector';
 import { fanType } from './types/fan';
 import { garageType } from './types/garage';
 import { lightType } from './types/light';
@@ -29,6 +30,12 @@ export const accessoryTypes: Record<Category, AccessoryType & { section: Section
   lock: { ...lockType, section: 'security' },
   alarm: { ...alarmType, section: 'security' },
   garage: { ...garageType, section: 'security' },
+  contact: { ...contactType, section: 'security' },
+  motion: { ...motionType, section: 'security' },
+  occupancy: { ...occupancyType, section: 'security' },
+  leak: { ...leakType, section: 'security' },
+  smoke: { ...smokeType, section: 'security' },
+  carbonMonoxide: { ...carbonMonoxideType, section: 'security' },
 };
 
 /** What start-up hands to the gateway and the engine, which name no type themselves. */

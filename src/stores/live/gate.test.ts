@@ -13,7 +13,7 @@ function expectedRisk(service, characteristic, raw) {
   return risks[`${service} ${characteristic}`] || undefined;
 }
 
-const READ_ONLY = ['1D', '66', 'E', '24'];
+const READ_ONLY = ['1D', '66', 'E', '24', '6A', '22', '71', '70', '76', '69'];
 
 const everyWrite = [...Object.values(accessoryTypes).map(type => type.rules), ...homeRules.untiled]
   .flatMap(rules => rules.services)

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { accessoryTypes, homeRules } from '@/features/accessories/accessory-types';
 import { snap } from '@/lib/home/limits';
 import { createDeviceMapper } from '@/lib/home/map-device';
-import { alarm, curtain, device, fan, heaterCooler, light, lock, outlet, thermostat } from '@/lib/home/stand-in/blueprints';
+import { alarm, curtain, device, fan, garageDoor, heaterCooler, light, lock, outlet, thermostat } from '@/lib/home/stand-in/blueprints';
 import { simulateDevice, toRawDevice } from '@/lib/home/stand-in/simulated-device';
 import { sendCommand, useConfirmation } from '.';
 
@@ -27,6 +27,7 @@ const own = subjectsOf([
   curtain({ canStop: true, tilt: 0 }),
   lock(),
   alarm(),
+  garageDoor(),
 ].map(blueprint => device(1, 'Device', 'Hall', blueprint)));
 const real = subjectsOf(realDevices.flatMap(({ accessories }) => accessories));
 

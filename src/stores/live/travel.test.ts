@@ -1,5 +1,5 @@
 import { controls, enterHome, live, outcomes, pass, returnFromBackground, statusOf, tapTile, valuesWritten } from '@tests/support/live-home';
-import { alarm, curtain, device, lock } from '@/lib/home/stand-in/blueprints';
+import { alarm, curtain, device, garageDoor, lock } from '@/lib/home/stand-in/blueprints';
 import { sendCommand, useConfirmation } from '.';
 
 const [STATE, TARGET, MOVEMENT] = [11, 12, 13];
@@ -115,4 +115,35 @@ it('shows a curtain that its own remote sets moving', async () => {
   controls.set(1, MOVEMENT, 2);
   await pass(300);
   expect([statusOf(ID), live(ID).travelling]).toEqual(['45% open', false]);
+});
+
+describe('a garage door', () => {
+  it('travels and arrives with no toast', async () => {
+    await send(garageDoor(), { doorTarget: 'open' }, { travelMs: 20_000 });
+    await pass(15_000);
+    expect(statusOf(ID)).toBe('Opening…');
+    await pass(5000);
+    expect([statusOf(ID), outcomes]).toEqual(['Open', []]);
+  });
+
+  it('that meets an obstacle and opens again says that it didn\'t close', async () => {
+    await send(garageDoor(0), { doorTarget: 'closed' }, { travelMs: 20_000 });
+    controls.set(1, 13, true);
+    controls.set(1, STATE, 2);
+    expect(statusOf(ID)).toBe('Obstructed · Opening…');
+    controls.set(1, STATE, 0);
+    expect([statusOf(ID), misses()]).toEqual(['Obstructed · Open', ['missedTarget closed']]);
+  });
+
+  it('that is stopped halfway says so', async () => {
+    await send(garageDoor(0), { doorTarget: 'closed' }, { travelMs: 20_000 });
+    controls.set(1, STATE, 4);
+    expect([statusOf(ID), misses()]).toEqual(['Stopped', ['missedTarget closed']]);
+  });
+
+  it('that takes its target back reads as it stands', async () => {
+    await send(garageDoor(), { doorTarget: 'open' }, { relents: true, quiet: true });
+    await pass(3500);
+    expect([statusOf(ID), misses()]).toEqual(['Closed', ['missedTarget open']]);
+  });
 });

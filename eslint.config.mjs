@@ -7,7 +7,7 @@ import importX from 'eslint-plugin-import-x';
 const layers = [
   ['app'],
   ['features/onboarding', 'features/dashboard', 'features/phone', 'features/settings'],
-  ['features/widget-editor', 'features/scenes', 'features/info', 'features/home-header'],
+  ['features/widget-editor', 'features/scenes', 'features/info', 'features/home-header', 'features/glance'],
   ['features/accessories/*.{ts,tsx}'],
   ['features/accessories/types'],
   ['features/accessories/common'],

@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
 import { fonts, KitRoot, SheetHost, ToastHost } from '@/components/ui';
 import { CameraViewer } from '@/features/accessories/types/camera/camera-viewer';
+import { EmergencyBanner } from '@/features/glance/emergency-banner';
 import { StatusScreen } from '@/features/onboarding/status-screen';
 import { recordFault } from '@/lib/faults';
 import { useConnection } from '@/stores/connection-store';
@@ -25,6 +26,7 @@ export function App(): ReactNode {
   return (
     <KitRoot>
       <DeviceEffects />
+      <EmergencyBanner>
       <ErrorBoundary
         onError={error => recordFault('draw', error)}
         fallbackRender={({ resetErrorBoundary }) => <Surface><StatusScreen status="crashed" onRetry={resetErrorBoundary} /></Surface>}
@@ -32,6 +34,7 @@ export function App(): ReactNode {
         <CameraViewer><SheetHost><Screens /></SheetHost></CameraViewer>
       </ErrorBoundary>
       <ToastHost />
+      </EmergencyBanner>
     </KitRoot>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { DiscButton, PageHeader } from '@/components/ui';
+import { StatusLine } from '@/features/glance/status-line';
+import { isTablet } from '@/lib/form-factor';
 import { useWording } from '@/lib/i18n';
 import { useNavigator } from '@/lib/navigation';
 import { useConnection } from '@/stores/connection-store';
@@ -13,7 +15,7 @@ export function HomeHeader({ children }: { children?: ReactNode }): ReactNode {
   const isDemo = useConnection(connection => connection.isDemo);
   return (
     <>
-      <PageHeader title={name} badge={isDemo ? t('common.demo') : undefined}>
+      <PageHeader title={name} badge={isDemo ? t('common.demo') : undefined} status={isTablet ? <StatusLine /> : undefined}>
         {children}
         <DiscButton kind="raised" glyph="cog-outline" label={t('settings.title')} onPress={() => navigator.navigate('Settings')} />
       </PageHeader>

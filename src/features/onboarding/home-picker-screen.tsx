@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { accents, Glyph, Page, PageHeader, PageScroll, Row, RowGroup } from '@/components/ui';
 import { joined } from '@/features/accessories/common/look';
+import { StorageNotices } from '@/features/home-header/storage-notices';
 import { useWording } from '@/lib/i18n';
 import { chooseHome, useConnection } from '@/stores/connection-store';
 
@@ -16,6 +17,7 @@ export function HomePickerScreen({ onBack, onStay }: Props): ReactNode {
   return (
     <Page>
       <PageHeader title={t('homes.title')} onBack={onBack} />
+      <StorageNotices />
       <PageScroll>
         <RowGroup>
           {homes.map(({ homeId, name, isPrimary }) => (

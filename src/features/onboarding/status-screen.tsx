@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Action } from '@/components/ui';
 import { Linking, Platform } from 'react-native';
 import { Message, Page, PageScroll, showToast } from '@/components/ui';
+import { StorageNotices } from '@/features/home-header/storage-notices';
 import { useWording } from '@/lib/i18n';
 import { reconnect } from '@/stores/connection-store';
 
@@ -25,6 +26,7 @@ export function StatusScreen({ status, onRetry = () => void reconnect() }: Props
   const actions: Partial<Record<Props['status'], Action>> = { denied: openSettings, withdrawn: openSettings, failed: retry, noHomes: retry, crashed: retry };
   return (
     <Page>
+      <StorageNotices />
       <PageScroll>
         <Message glyph={glyphs[status]} title={t(`status.${status}.title`)} text={t(`status.${status}.text`)} action={actions[status]} />
       </PageScroll>

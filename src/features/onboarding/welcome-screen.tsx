@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { accents, Message, Page, PageScroll, Row, RowGroup } from '@/components/ui';
+import { StorageNotices } from '@/features/home-header/storage-notices';
 import { useWording } from '@/lib/i18n';
 import { finishOnboarding } from '@/stores/connection-store';
 
@@ -14,6 +15,7 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useWording();
   return (
     <Page>
+      <StorageNotices />
       <PageScroll>
         <Message glyph="view-dashboard-outline" title={t('welcome.title')} text={t('welcome.text')} action={{ label: t('welcome.continue'), onPress: () => void finishOnboarding() }}>
           <View className="mt-3 w-full">

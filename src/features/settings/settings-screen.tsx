@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { accents, Glyph, openSheet, Page, PageHeader, PageScroll, Row, RowGroup, Segmented } from '@/components/ui';
+import { UnsavedNotice } from '@/features/home-header/storage-notices';
 import { CitySheet } from '@/features/info/city-sheet';
 import { useLocationDenied } from '@/features/info/use-location-denied';
 import { useFaults } from '@/lib/faults';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Page>
       <PageHeader title={t('settings.title')} onBack={navigator.goBack} />
+      <UnsavedNotice />
       <PageScroll>
         <RowGroup>
           <Row title={t('settings.switchHome')} detail={homeName} icon={{ glyph: 'home-switch-outline', accent: accents.lime }} accessory={chevron} onPress={() => navigator.navigate('Homes')} />

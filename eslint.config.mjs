@@ -60,6 +60,10 @@ export default antfu(
     },
     rules: {
       'ts/no-explicit-any': 'error',
+      'no-restricted-syntax': ['error', {
+        selector: 'CallExpression > MemberExpression.callee[property.name="use"]',
+        message: 'React Compiler doesn\'t take `store.use()` for a hook, and may skip the call. Give it a `useName`.',
+      }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', {
         zones: [...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })), ...engineZones],

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
-import { closeAllSheets } from '@/components/ui';
+import { closeAllSheets, withdrawUndos } from '@/components/ui';
 import { closeCameraViewer } from '@/features/accessories/types/camera/viewer-store';
 import { HomePickerScreen } from '@/features/onboarding/home-picker-screen';
 import { StatusScreen } from '@/features/onboarding/status-screen';
@@ -26,6 +26,7 @@ function WithoutHome(): ReactNode {
 function closeOverlays(): void {
   closeAllSheets();
   closeCameraViewer();
+  withdrawUndos();
 }
 
 /** The active home's screens, or the step that leads to them. */

@@ -1,6 +1,6 @@
 import { curtain, device, fan, light, outlet } from '../../src/lib/home/stand-in/blueprints';
 import { expect, test } from './support/fixtures';
-import { drag, pause, pointIn, press, slide } from './support/touch';
+import { drag, pause, pointIn, pointOn, press, slide } from './support/touch';
 
 const [ON, BRIGHTNESS, HUE, SATURATION, WARMTH] = [11, 12, 13, 14, 15];
 const lamp = (state, aid = 1) => device(aid, 'Lamp', 'Lounge', light(state));
@@ -9,7 +9,7 @@ test('acceptance 2: a light is added and set to 40%', async ({ app }) => {
   await app.enter([lamp({ on: true, brightness: 80 })]);
   await app.add('Lamp');
   await app.details('1.10');
-  await press(app.page, await pointIn(app.slider('Brightness'), 0.4));
+  await press(app.page, await pointOn(app.slider('Brightness'), 0.4));
   await expect(app.slider('Brightness')).toHaveAttribute('aria-valuenow', '40');
   await expect.poll(() => app.standIn.get(1, BRIGHTNESS)).toBe(40);
   await app.finish();
@@ -41,7 +41,7 @@ test('a refusal reverts at once, and does not grey the tile', async ({ app }) =>
   await app.shows('1.10', 'Off');
 });
 
-test('case 1: a slow lamp follows a drag one write at a time, and a curtain gets one write', async ({ app }) => {
+test('a slow lamp follows a drag one write at a time, and a curtain gets one write', async ({ app }) => {
   await app.dashboard([lamp({ on: true, brightness: 10 }), device(2, 'Blind', 'Lounge', curtain({ position: 10 }))]);
   await app.standIn.behave(1, { latencyMs: 400 });
   await app.details('1.10');
@@ -60,7 +60,7 @@ test('case 1: a slow lamp follows a drag one write at a time, and a curtain gets
   expect((await app.written()).slice(writes.length)).toEqual([[12, 80]]);
 });
 
-test('case 2: power and brightness keep out of each other\'s way', async ({ app }) => {
+test('power and brightness keep out of each other\'s way', async ({ app }) => {
   await app.dashboard([lamp({ brightness: 30 })]);
   await app.shows('1.10', 'Off');
   await app.tile('1.10').tap();
@@ -73,7 +73,7 @@ test('case 2: power and brightness keep out of each other\'s way', async ({ app 
   await expect.poll(async () => (await app.written()).slice(2)).toEqual([[BRIGHTNESS, 10], [ON, true]]);
 
   await app.tap('60%');
-  await slide(app.slider('Brightness'), 0.6, 0.01);
+  await slide(app.slider('Brightness'), 0.6, -0.03);
   await app.finish();
   await app.shows('1.10', 'Off');
   await app.tile('1.10').tap();
@@ -82,7 +82,7 @@ test('case 2: power and brightness keep out of each other\'s way', async ({ app 
   expect(await app.written()).not.toContainEqual([BRIGHTNESS, 0]);
 });
 
-test('case 3: 21 quick taps flip the tile 21 times and end on', async ({ app }) => {
+test('21 quick taps flip the tile 21 times and end on', async ({ app }) => {
   await app.dashboard([lamp({})], { latencyMs: 300 });
   const point = await pointIn(app.tile('1.10'));
   const seen = await app.record('1.10');
@@ -106,7 +106,7 @@ test('the wheel writes saturation, then hue, and the tile takes the colour', asy
   const [red, , blue] = await square();
   expect(blue).toBeGreaterThan(red + 50);
 
-  await slide(app.slider('Warmth'), 0.5, 0.99);
+  await slide(app.slider('Warmth'), 0.5, 1);
   await expect.poll(() => app.standIn.get(1, WARMTH)).toBe(454);
 });
 
@@ -144,7 +144,7 @@ test('a touch that scrolls, or ends a long-press, controls nothing', async ({ ap
   expect(await app.written()).toEqual([]);
 });
 
-test('case 11: three sockets of one name, and a fan with a light, are five entries apart', async ({ app }) => {
+test('three sockets of one name, and a fan with a light, are five entries apart', async ({ app }) => {
   const socket = { ...outlet(), name: 'Outlet' };
   await app.enter([device(1, 'Strip', 'Study', socket, socket, socket), device(2, 'Ceiling Fan', 'Study', fan(), { ...light(), name: 'Light' })]);
   await app.tap('Add widget');
@@ -168,4 +168,47 @@ test('a malformed service costs only its own tile', async ({ app }) => {
   await app.shows('3.10', 'On');
   await app.details('1.10');
   await expect(app.sheet.getByRole('slider')).toHaveCount(0);
+});
+
+test('two dead sockets tapped one after the other are named in one toast', async ({ app }) => {
+  await app.page.clock.install();
+  await app.dashboard([device(1, 'Kettle', 'Kitchen', outlet()), device(2, 'Toaster', 'Kitchen', outlet())]);
+  for (const aid of [1, 2]) {
+    await app.standIn.behave(aid, { neverConfirm: true });
+    await app.tile(`${aid}.10`).tap();
+  }
+  await app.page.clock.runFor(5100);
+  await expect(app.toast).toHaveText('Couldn\'t reach Kettle and Toaster');
+});
+
+test('of colour and warmth, the one that was not set last shows as not in use', async ({ app }) => {
+  await app.dashboard([lamp({ on: true, brightness: 50, hue: 225, saturation: 95, mired: 250 })]);
+  await app.details('1.10');
+  await expect(app.slider('Warmth')).toHaveAttribute('aria-valuetext', 'Not in use');
+  await press(app.page, await pointOn(app.slider('Warmth'), 0.8));
+  await expect(app.page.getByTestId('colour-wheel')).toContainText('Not in use');
+  await expect(app.slider('Warmth')).toHaveAttribute('aria-valuetext', /K$/);
+  await expect(app.button('Warm white')).toHaveCount(0);
+  await app.tap('Blue');
+  await expect(app.slider('Warmth')).toHaveAttribute('aria-valuetext', 'Not in use');
+});
+
+test('a colour lamp without warmth has a warm white swatch', async ({ app }) => {
+  await app.dashboard([lamp({ on: true, brightness: 50, hue: 225, saturation: 95 })]);
+  await app.details('1.10');
+  await app.tap('Warm white');
+  await expect.poll(app.written).toEqual([[SATURATION, 38], [HUE, 32]]);
+});
+
+test('the cause of a failure is listed under Settings, and can be shared', async ({ app }) => {
+  await app.page.addInitScript(() => navigator.share = async ({ text }) => void (globalThis.shared = text));
+  await app.dashboard([lamp({})]);
+  await app.standIn.behave(1, { fail: true });
+  await app.tile('1.10').tap();
+  await expect(app.toast).toBeVisible();
+  await app.tap('Settings');
+  await app.tap(/^Faults/);
+  await expect(app.page.getByTestId('fault')).toHaveText([/^Lamp, Lounge · CommandThe device refused.*\d\d:\d\d:\d\d$/]);
+  await app.tap('Share');
+  expect(await app.page.evaluate(() => globalThis.shared)).toMatch(/^\d{4}-.*Z\twrite\tLamp, Lounge\tThe device refused$/);
 });

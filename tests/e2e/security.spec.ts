@@ -1,6 +1,7 @@
-import { action, alarm, device, lock } from '../../src/lib/home/stand-in/blueprints';
+import { action, alarm, battery, detector, device, garageDoor, light, lock } from '../../src/lib/home/stand-in/blueprints';
+import { homeOf } from './support/app';
 import { expect, phone, test } from './support/fixtures';
-import { pause, pointIn, press } from './support/touch';
+import { doubleTap } from './support/touch';
 
 const [STATE, TARGET] = [11, 12];
 const door = (state = 1) => device(1, 'Front Door', 'Hall', lock(state));
@@ -17,11 +18,8 @@ async function expectGate(app, ask: () => Promise<void>, sent = app.written) {
 
   await ask();
   await expect(app.button('Confirm')).toBeEnabled();
-  const point = await pointIn(app.button('Confirm'));
-  await press(app.page, point);
-  await pause(80);
-  await press(app.page, point);
-  await app.shows('1.10', /^Unlocked/);
+  await doubleTap(app.button('Confirm'), 80);
+  await app.shows('1.10', /^(?:Unlocked|Open$)/);
   expect(await sent()).toHaveLength(1);
   await expect(app.button('Confirm')).toHaveCount(0);
 }
@@ -47,7 +45,7 @@ test('acceptance 7: only Confirm unlocks, and locking needs none', async ({ app 
   expect(await app.written()).toEqual([[TARGET, 0], [TARGET, 1]]);
 });
 
-test('case 8: a lock that accepts at 1 s and finishes at 12 s raises no toast', async ({ app }) => {
+test('a lock that accepts at 1 s and finishes at 12 s raises no toast', async ({ app }) => {
   await unlock(app, { latencyMs: 1000, travelMs: 11_000 });
   await app.page.clock.runFor(6000);
   await app.shows('1.10', 'Unlocking…');
@@ -57,7 +55,7 @@ test('case 8: a lock that accepts at 1 s and finishes at 12 s raises no toast', 
   expect(await app.written()).toEqual([[TARGET, 0]]);
 });
 
-test('case 8: a lock that accepts at 7 s reverts at 5 s, then shows the late result', async ({ app }) => {
+test('a lock that accepts at 7 s reverts at 5 s, then shows the late result', async ({ app }) => {
   await unlock(app, { latencyMs: 7000 });
   await app.page.clock.runFor(4900);
   await app.shows('1.10', 'Unlocking…');
@@ -69,16 +67,16 @@ test('case 8: a lock that accepts at 7 s reverts at 5 s, then shows the late res
   expect(await app.written()).toEqual([[TARGET, 0]]);
 });
 
-test('case 8: a lock that never moves shows its real state and a toast at 30 s', async ({ app }) => {
+test('a lock that never moves shows its real state and a toast at 30 s', async ({ app }) => {
   await unlock(app, { travelMs: Infinity });
   await app.page.clock.runFor(29_000);
   await app.shows('1.10', 'Unlocking…');
   await app.page.clock.runFor(1500);
   await app.shows('1.10', 'Locked');
-  await expect(app.toast).toHaveText('Front Door didn\'t unlock');
+  await expect(app.toast).toHaveText('Front Door didn\'t unlock. It reports: Locked');
 });
 
-test('case 8: after a write that never answers, the next tap works', async ({ app }) => {
+test('after a write that never answers, the next tap works', async ({ app }) => {
   await unlock(app, { neverConfirm: true });
   await app.page.clock.runFor(5500);
   await app.page.clock.resume();
@@ -89,7 +87,7 @@ test('case 8: after a write that never answers, the next tap works', async ({ ap
   await app.shows('1.10', 'Unlocked');
 });
 
-test('case 9: a bolt that jams never reads Locked', async ({ app }) => {
+test('a bolt that jams never reads Locked', async ({ app }) => {
   await app.dashboard([door(0)]);
   await app.shows('1.10', 'Unlocked');
   await app.standIn.behave(1, { travelMs: Infinity });
@@ -106,18 +104,18 @@ test('case 9: a bolt that jams never reads Locked', async ({ app }) => {
   expect(await seen()).toEqual(['Front DoorLocking…', 'Front DoorJammed']);
 });
 
-test('case 10: unlocking from the details passes the gate', async ({ app }) => {
+test('unlocking from the details passes the gate', async ({ app }) => {
   await app.dashboard([door()]);
   await app.details('1.10');
   await expectGate(app, () => app.tap('Unlock'));
 });
 
-test('case 10: unlocking as a screen reader does it passes the gate', async ({ app }) => {
+test('unlocking as a screen reader does it passes the gate', async ({ app }) => {
   await app.dashboard([door()]);
   await expectGate(app, () => app.button('Front Door, Locked').dispatchEvent('click'));
 });
 
-test('case 10: a scene that unlocks passes the gate', async ({ app }) => {
+test('a scene that unlocks passes the gate', async ({ app }) => {
   await app.dashboard([door()], { scenes: [arrive] });
   await app.add('Scenes');
   await app.tap(/Choose scenes/);
@@ -129,7 +127,7 @@ test('case 10: a scene that unlocks passes the gate', async ({ app }) => {
 test.describe('on the phone', () => {
   test.use(phone);
 
-  test('case 10: unlocking from a row passes the gate', async ({ app }) => {
+  test('unlocking from a row passes the gate', async ({ app }) => {
     await app.enter([door()]);
     await app.tap('Add devices');
     await app.choose('checkbox', /^Front Door/);
@@ -137,14 +135,14 @@ test.describe('on the phone', () => {
     await expectGate(app, () => app.tap('Unlock, Front Door'));
   });
 
-  test('case 10: unlocking from a search result passes the gate', async ({ app }) => {
+  test('unlocking from a search result passes the gate', async ({ app }) => {
     await app.enter([door()]);
     await app.tap('Search');
     await app.field('Search').fill('door');
     await expectGate(app, () => app.tap('Unlock, Front Door'));
   });
 
-  test('case 10: a scene that unlocks passes the gate on the phone', async ({ app }) => {
+  test('a scene that unlocks passes the gate on the phone', async ({ app }) => {
     await app.enter([door()], { scenes: [arrive] });
     await app.tap('Browse');
     await expectGate(app, () => app.tap('Run, Arrive'), app.standIn.sceneRuns);
@@ -193,4 +191,75 @@ test('an alarm offers its own modes, arms at once, and disarms only on Confirm',
   await app.tap('Confirm');
   await app.shows('1.10', 'Disarmed');
   expect(await seen()).toEqual(['Arming…', 'Armed · Away', 'Triggered', 'Triggered · Disarming…', 'Disarmed'].map(status => `Alarm${status}`));
+});
+
+test('an alarm armed at its keypad marks the mode on its way, and one that gives up says so', async ({ app }) => {
+  await app.dashboard([device(1, 'Alarm', 'Hall', alarm(3))]);
+  await app.tile('1.10').tap();
+  await expect(app.button('Disarm')).toHaveAttribute('aria-current', 'true');
+  await app.standIn.set(1, TARGET, 1);
+  await app.shows('1.10', 'Arming…');
+  await expect(app.button('Away')).toContainText('on its way');
+
+  await app.standIn.behave(1, { relents: true });
+  await app.standIn.set(1, TARGET, 3);
+  await app.tap('Night');
+  await expect(app.toast).toHaveText('Alarm didn\'t arm for Night. It reports: Disarmed');
+  await app.shows('1.10', 'Disarmed');
+});
+
+test('a garage door opens only on Confirm, and closes only from its details', async ({ app }) => {
+  await app.dashboard([device(1, 'Garage', 'Yard', garageDoor())]);
+  await app.shows('1.10', 'Closed');
+  await expectGate(app, () => app.tile('1.10').tap());
+  await app.tile('1.10').tap();
+  expect(await app.written()).toEqual([[TARGET, 0]]);
+  await app.tap('Close');
+  await app.shows('1.10', 'Closing…');
+  await app.shows('1.10', 'Closed');
+  await app.standIn.set(1, 13, true);
+  await app.shows('1.10', 'Obstructed · Closed');
+});
+
+test('the question says which of two locks is meant, and goes with a message when its lock does', async ({ app }) => {
+  const locks = [1, 2].map(aid => device(aid, 'Smart Lock', 'Hall', lock()));
+  await app.dashboard(locks);
+  await app.shows('2.10', 'Locked');
+  await app.tile('2.10').tap();
+  await expect(app.sheet).toHaveAccessibleName('Unlock Smart Lock 2?');
+  await app.standIn.setHomes([homeOf(locks.slice(0, 1))]);
+  await expect(app.sheet).toHaveCount(0);
+  await expect(app.toast).toHaveText('Smart Lock 2 is no longer in your home, so nothing was sent');
+});
+
+test('a scene that arms the alarm and misses a lamp says that it ran in part', async ({ app }) => {
+  const [siren, lamp] = [device(1, 'Alarm', 'Hall', alarm(3)), device(2, 'Lamp', 'Hall', light())];
+  await app.dashboard([siren, lamp], { scenes: [{ id: 'night', name: 'Night', actions: [action(siren, 'alarmTarget', 2), action(lamp, 'on', false)] }] });
+  await app.add('Scenes');
+  await app.tap(/Choose scenes/);
+  await app.choose('checkbox', 'Night');
+  await app.finish('Save');
+  await app.standIn.behave(2, { unreachable: true });
+  await app.tap('Night');
+  await expect(app.toast).toHaveText('Night may have run only in part. Check its devices.');
+  await app.shows('1.10', 'Armed · Night');
+});
+
+test('a low battery marks the tile, and the details give its level', async ({ app }) => {
+  await app.dashboard([device(1, 'Front Door', 'Hall', lock(), battery(4))]);
+  await app.shows('1.10', 'Battery low');
+  await app.details('1.10');
+  await expect(app.sheet).toContainText('Battery low · 4%');
+});
+
+test('each two-state sensor has its two words, and reads Unknown for a value that is missing or malformed', async ({ app }) => {
+  const words = { contact: 'Open', motion: 'Motion', occupancy: 'Occupied', leak: 'Leak', smoke: 'Smoke', carbonMonoxide: 'Carbon monoxide' };
+  await app.dashboard(Object.keys(words).map((kind, index) => device(index + 1, `Sensor ${index}`, 'Hall', detector(kind))));
+  for (const [index, raised] of Object.values(words).entries()) {
+    const id = `${index + 1}.10`;
+    for (const [raw, status] of [[1, raised], [null, 'Unknown'], [0, index === 0 ? 'Closed' : 'Clear'], [7, 'Unknown']]) {
+      await app.standIn.set(index + 1, STATE, raw);
+      await app.shows(id, status);
+    }
+  }
 });

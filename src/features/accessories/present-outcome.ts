@@ -1,5 +1,5 @@
 import type { Outcome } from '@/stores/live';
-import { showToast } from '@/components/ui';
+import { listNames, showNamed, showToast } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { displayName } from '@/stores/layout/customization';
 import { lookOf } from './look-of';
@@ -10,17 +10,17 @@ export function presentOutcome(outcome: Outcome): void {
   const { t } = wording;
   switch (outcome.type) {
     case 'writeFailed':
-      return void showToast(t('toast.unreachable', { name: displayName(outcome.accessory) }));
+      return showNamed('unreachable', displayName(outcome.accessory), names => t('toast.unreachable', { count: names.length, name: listNames(names) }));
     case 'missedTarget': {
       const { accessory, sentTo } = outcome;
       const missed = t('toast.missed', { name: displayName(accessory), context: String(sentTo) });
-      return void showToast(`${missed} ${t('toast.reports', { status: lookOf(accessory, wording).status })}`);
+      return showToast(`${missed} ${t('toast.reports', { status: lookOf(accessory, wording).status })}`);
     }
     case 'sceneNotSent':
-      return void showToast(t('toast.sceneFailed', { name: displayName(outcome.scene) }));
+      return showToast(t('toast.sceneFailed', { name: displayName(outcome.scene) }));
     case 'sceneIncomplete':
-      return void showToast(t('toast.sceneIncomplete', { name: displayName(outcome.scene) }));
+      return showToast(t('toast.sceneIncomplete', { name: displayName(outcome.scene) }));
     case 'questionWithdrawn':
-      return void showToast(t('toast.withdrawn', { name: displayName(outcome.subject) }));
+      return showToast(t('toast.withdrawn', { name: displayName(outcome.subject) }));
   }
 }

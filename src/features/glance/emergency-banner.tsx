@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glyph, pushSheet, Text, Touchable, usePageMetrics, useSpoken } from '@/components/ui';
+import { Glyph, pushSheet, Text, Touchable, useAnnouncement, usePageMetrics } from '@/components/ui';
 import { joined } from '@/features/accessories/common/look';
 import { DetailSheet } from '@/features/accessories/detail-sheet';
 import { lookOf } from '@/features/accessories/look-of';
@@ -23,7 +23,7 @@ function EmergencyRow({ id, onPress }: { id: string; onPress: () => void }): Rea
   const look = accessory && lookOf(accessory, wording);
   const where = accessory && joined(customName || accessory.name, accessory.roomName);
   const spoken = look ? `${wording.t('glance.emergency')}: ${look.status}, ${where}` : '';
-  useSpoken(spoken);
+  useAnnouncement(spoken, { urgent: true });
   return look && (
     <Touchable role="button" aria-label={spoken} onPress={onPress} className="min-h-16 flex-row items-center gap-4 py-2 active:opacity-60 web:-outline-offset-2">
       <Glyph name={look.glyph} size={36} tone="onPicture" />

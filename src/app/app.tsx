@@ -27,13 +27,14 @@ export function App(): ReactNode {
     <KitRoot>
       <DeviceEffects />
       <EmergencyBanner>
-      <ErrorBoundary
-        onError={error => recordFault('draw', error)}
-        fallbackRender={({ resetErrorBoundary }) => <Surface><StatusScreen status="crashed" onRetry={resetErrorBoundary} /></Surface>}
-      >
-        <CameraViewer><SheetHost><Screens /></SheetHost></CameraViewer>
-      </ErrorBoundary>
-      <ToastHost />
+        <ErrorBoundary
+          onError={error => recordFault('draw', error)}
+          fallbackRender={({ resetErrorBoundary }) => <Surface><StatusScreen status="crashed" onRetry={resetErrorBoundary} /></Surface>}
+        >
+          <SheetHost><Screens /></SheetHost>
+          <CameraViewer />
+        </ErrorBoundary>
+        <ToastHost />
       </EmergencyBanner>
     </KitRoot>
   );

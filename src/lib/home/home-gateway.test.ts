@@ -1,5 +1,5 @@
-import { homeRules } from '@/features/accessories/accessory-types';
 import fc from 'fast-check';
+import { homeRules } from '@/features/accessories/accessory-types';
 import { createHomeGateway } from './home-gateway';
 import { alarm, camera, device, fan, heaterCooler, hygrometer, light, lock, outlet, thermometer, thermostat, wallSwitch } from './stand-in/blueprints';
 import { createStandIn } from './stand-in/stand-in';

@@ -13,9 +13,7 @@ const mapDevice = createDeviceMapper(homeRules, String);
 
 /** Each controllable accessory of these devices, with the ports that let a test look into it. */
 function subjectsOf(devices) {
-  return devices.flatMap(spec => mapDevice('home', toRawDevice(simulateDevice(spec), true)).mapped
-    .filter(({ ports }) => ports.some(port => port.limits.writable))
-    .map(({ accessory: { id, category }, ports }) => ({ spec, id, ports, ...accessoryTypes[category].rules, [fc.toStringMethod]: () => `${category} ${id}` })));
+  return devices.flatMap(spec => mapDevice('home', toRawDevice(simulateDevice(spec), true)).mapped.filter(({ ports }) => ports.some(port => port.limits.writable)).map(({ accessory: { id, category }, ports }) => ({ spec, id, ports, ...accessoryTypes[category].rules, [fc.toStringMethod]: () => `${category} ${id}` })));
 }
 
 const own = subjectsOf([

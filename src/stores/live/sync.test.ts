@@ -2,8 +2,8 @@ import { controls, driver, enterHome, live, look, outcomes, pass, returnFromBack
 import { useFaults } from '@/lib/faults';
 import { useForeground } from '@/lib/foreground';
 import { action, alarm, battery, device, hygrometer, light, lock, thermometer, withHealth } from '@/lib/home/stand-in/blueprints';
-import { useConnection } from '../connection-store';
 import { runScene, useLiveAccessories } from '.';
+import { useConnection } from '../connection-store';
 
 const lamp = aid => device(aid, 'Lamp', 'Hall', light());
 const door = (aid, state = 1) => device(aid, 'Door', 'Hall', lock(state));

@@ -1,8 +1,8 @@
 import type { AccessoryType } from '../../common/look';
 import { accents } from '@/components/ui';
 import { AlarmDetails } from './alarm-details';
-import { describeAlarm } from './describe-alarm';
 import { alarmRules } from './alarm-rules';
+import { describeAlarm } from './describe-alarm';
 
 export const alarmType: AccessoryType = {
   rules: alarmRules,

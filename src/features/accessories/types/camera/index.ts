@@ -1,8 +1,8 @@
 import type { AccessoryType } from '../../common/look';
 import { accents } from '@/components/ui';
 import { CameraDetails } from './camera-details';
-import { CameraTile } from './camera-tile';
 import { cameraRules } from './camera-rules';
+import { CameraTile } from './camera-tile';
 
 export const cameraType: AccessoryType = {
   rules: cameraRules,

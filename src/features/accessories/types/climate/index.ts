@@ -1,12 +1,11 @@
 import type { AccessoryType } from '../../common/look';
 import { accents } from '@/components/ui';
+import { sensorRules, thermostatRules } from './climate-rules';
 import { describeSensor, describeThermostat } from './describe-climate';
 import { Readings } from './readings';
 import { activeSetpoints } from './setpoints';
 import { QuickSteps } from './step-button';
 import { ThermostatDetails } from './thermostat-details';
-import { sensorRules } from './climate-rules';
-import { thermostatRules } from './climate-rules';
 
 export const sensorType: AccessoryType = {
   rules: sensorRules,

@@ -1,8 +1,8 @@
 import type { AccessoryType } from '../../common/look';
 import { accents } from '@/components/ui';
 import { CurtainDetails, QuickStop } from './curtain-details';
-import { describeCurtain, directionOf } from './describe-curtain';
 import { curtainRules } from './curtain-rules';
+import { describeCurtain, directionOf } from './describe-curtain';
 
 export const curtainType: AccessoryType = {
   rules: curtainRules,

@@ -1,8 +1,8 @@
 import type { AccessoryType } from '../../common/look';
 import { accents } from '@/components/ui';
 import { powerLook } from '../../common/power-look';
-import { FanDetails } from './fan-details';
 import { speedPercent } from '../../common/speed';
+import { FanDetails } from './fan-details';
 import { fanRules } from './fan-rules';
 
 export const fanType: AccessoryType = {

@@ -24,6 +24,7 @@ it('shows an alarm that takes its target back as disarmed, and keeps the cause',
   await app.tap('Away');
   expect(app.toasts).toEqual(['Alarm didn\'t arm for Away. It reports: Disarmed']);
   await app.tap('Dismiss');
+  await pass(8000);
   await app.tap('Settings');
   await app.tap(/^Faults/);
   expect(app.texts).toContain('Alarm, Hall · Reaching its target');
@@ -33,7 +34,7 @@ it('tilts a blind', async () => {
   const app = new App('iPad');
   await app.dashboard([device(1, 'Blind', 'Study', curtain({ tilt: 0 }))]);
   await app.tap('Details, Blind');
-  await app.perform(app.find('adjustable', 'Tilt'), 'increment');
+  await app.perform(app.find('slider', 'Tilt'), 'increment');
   expect(app.written()).toEqual([[15, 9]]);
 });
 

@@ -5,7 +5,7 @@ import { lookOf } from './look-of';
 
 it('shows "Locked" or a closed padlock only for a lock that says it is locked, whatever its icon', () => {
   const state = fc.record({
-    characteristics: fc.record({ lockState: fc.constantFrom('locked', 'unlocked', 'unknown', undefined), lockTarget: fc.constantFrom('locked', 'unlocked') }),
+    characteristics: fc.record({ lockState: fc.constantFrom('locked', 'unlocked', 'jammed', 'unknown', undefined), lockTarget: fc.constantFrom('locked', 'unlocked') }),
     reachable: fc.boolean(),
     pending: fc.boolean(),
     travelling: fc.boolean(),

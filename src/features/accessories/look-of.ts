@@ -60,7 +60,9 @@ function trueLook(accessory: LiveAccessory, wording: Wording): Look & { surface:
     return attention === 'emergency' ? beside(t('state.noResponse')) : { ...withoutState(look, t('state.noResponse'), true), surface: 'dormant' };
   if (attention === 'emergency' || attention === 'stuck')
     return trouble ? beside(t(`state.${trouble}`)) : { ...look, surface };
-  if (accessory.updating && !accessory.pending)
+  // A tap shows at once, but under Security only as travel: it says nothing of how things stand.
+  const showsTap = look.security ? accessory.travelling : accessory.pending;
+  if (accessory.updating && !showsTap)
     return { ...withoutState(look, t('state.updating')), surface: 'normal' };
   if (trouble)
     return type.keepsStateInTrouble ? beside(t(`state.${trouble}`)) : { ...withoutState(look, t(`state.${trouble}`)), surface: 'dormant' };

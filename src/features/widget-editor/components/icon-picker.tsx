@@ -4,7 +4,7 @@ import type { IconChoice } from './icon-grid';
 import type { IconHints } from '@/lib/icons/suggest';
 import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, SearchField, Text } from '@/components/ui';
+import { Button, SearchField, Text, useAnnouncement } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { iconForms } from '@/lib/icons/icon-forms';
 import { useIconLibrary } from '../icon-library';
@@ -29,17 +29,26 @@ function Suggestions({ library, choice, hints: { name, room, usual } }: PartProp
   return <IconGrid title={t('icons.suggested')} keys={keys} choice={choice} />;
 }
 
-function Results({ library, choice, query, onClear }: PartProps & { query: string; onClear: () => void }): ReactNode {
-  const { t, language } = useWording();
-  const keys = library.searchIcons(query, language).slice(0, RESULT_ROWS * choice.columns);
-  if (keys.length > 0)
-    return <IconGrid title={t('icons.results')} keys={keys} choice={choice} />;
+type QueryProps = { query: string; onClear: () => void };
+
+function NoResults({ query, onClear }: QueryProps): ReactNode {
+  const { t } = useWording();
+  const message = t('icons.none', { query });
+  // Spoken once, or each further letter would queue it again.
+  const [firstMessage] = useState(message);
+  useAnnouncement(firstMessage);
   return (
     <View className="items-center pt-3">
-      <Text role="status" tone="muted" className="text-center">{t('icons.none', { query })}</Text>
+      <Text tone="muted" className="text-center">{message}</Text>
       <Button kind="link" label={t('common.clear')} onPress={onClear} />
     </View>
   );
+}
+
+function Results({ library, choice, query, onClear }: PartProps & QueryProps): ReactNode {
+  const { t, language } = useWording();
+  const keys = library.searchIcons(query, language).slice(0, RESULT_ROWS * choice.columns);
+  return keys.length > 0 ? <IconGrid title={t('icons.results')} keys={keys} choice={choice} /> : <NoResults query={query} onClear={onClear} />;
 }
 
 /** Keeps its identity while the name or the query is typed, so that a keystroke redraws no catalogue row. */

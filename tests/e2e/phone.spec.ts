@@ -163,7 +163,9 @@ test('a removed device keeps its row until it is reconnected or deleted', async 
   await app.enter(lamps);
   await addDevices(app, 'One', 'Two');
   await app.standIn.setHomes([homeOf([lamp(9, 'Two')])]);
-  await app.tap('Reconnect');
+  await app.tile('2.10').getByRole('button', { name: 'Reconnect' }).tap();
+  await app.sheet.getByRole('button', { name: /^Two/ }).tap();
+  await expect(app.sheet).toHaveCount(0);
   await app.tap('Delete, One');
   await expect.poll(() => rows(app)).toEqual(['9.10']);
 });

@@ -38,7 +38,7 @@ function linesOf({ title, entries }: Titled<PhoneEntry>): Line[] {
   return entries.map((entry, index) => ({ entry, heading: index === 0 ? title : undefined, last: index === entries.length - 1 }));
 }
 
-type Props = Omit<EntryRowProps, 'entry'> & { lists: Titled<PhoneEntry>[]; listKey: string };
+type Props = Omit<EntryRowProps, 'entry'> & { lists: Titled<PhoneEntry>[]; listKey?: string };
 
 /** Only the rows in sight are drawn, and so only their accessories are kept up to date. A new `listKey` scrolls back to the top. */
 export function EntryList({ lists, listKey, mode, showRoom }: Props): ReactNode {

@@ -16,7 +16,7 @@ export function GroupedList({ entries, mode }: { entries: PhoneEntry[]; mode: Ro
   return (
     <>
       <Segmented onPage label={t('phone.groupBy')} segments={segments} value={grouping} onChange={phoneGrouping => updateSettings({ phoneGrouping })} />
-      <EntryList lists={grouped(entries, grouping, wording)} listKey={grouping} mode={mode} showRoom={grouping === 'category'} />
+      <EntryList key={grouping} lists={grouped(entries, grouping, wording)} mode={mode} showRoom={grouping === 'category'} />
     </>
   );
 }

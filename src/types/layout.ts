@@ -6,7 +6,8 @@ import { categories } from './accessory';
 export const MAX_SCENES = 3;
 export const MIN_GROUP_SIZE = 2;
 
-const lastKnown = z.looseObject({ name: z.string(), roomName: z.string(), category: z.optional(z.enum(categories)) });
+// The category may be one that only a later release has: see `categoryOf`.
+const lastKnown = z.looseObject({ name: z.string(), roomName: z.string(), category: z.optional(z.string()) });
 
 const customization = {
   customName: z.optional(z.string()),

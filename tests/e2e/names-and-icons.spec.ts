@@ -35,7 +35,7 @@ test('renaming, and picking a suggested icon, each take a long-press and 3 taps'
 
 test('a custom name outlasts a relaunch and a rename in the Home app; Reset follows the new one', async ({ app }) => {
   const long = 'A name from the Home app of well over thirty';
-  await app.dashboard([lamp()]);
+  await app.dashboard([lamp('Hue 1')]);
   const defaultIcon = await app.tile('1.10').getByTestId('icon').textContent();
   await app.customize('1.10', { name: 'Mine', icon: 'Sofa' });
   await app.launch({ homes: [homeOf([lamp(long)])] });

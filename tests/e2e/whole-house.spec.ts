@@ -1,7 +1,7 @@
 import { action, device, light, lock, outlet, thermostat } from '../../src/lib/home/stand-in/blueprints';
 import { expect, phone, test } from './support/fixtures';
 import { house, rooms } from './support/house';
-import { longPress } from './support/touch';
+import { doubleTap, longPress } from './support/touch';
 
 const widgetsOf = async app => JSON.parse(await app.stored('home/home/widgets')).data;
 const subject = app => app.page.getByTestId('editor-subject');
@@ -66,7 +66,7 @@ const newNames = {
   'Bedside Lamp': /bed|table-lamp/,
   'Dishwasher': /dishwasher/,
   'Aquarium': /aquarium|fish/,
-  'Lantern': /lantern/,
+  'Lantern': /lantern|porch-light/,
   'Sofa Lamp': /lamp|sofa/,
   'Reading Lamp': /lamp|reading/,
   'Toaster': /toaster/,
@@ -196,6 +196,16 @@ test.describe('the editor', () => {
     await expect(app.field('Name')).toHaveValue('Four');
     await app.finish('Cancel');
     expect((await widgetsOf(app)).map(widget => widget.customName ?? null)).toEqual(['One', null, 'Three', null]);
+  });
+
+  test('goes on by one tile for a double tap on Next', async ({ app }) => {
+    await app.dashboard([lamp(1, 'A'), lamp(2, 'B'), lamp(3, 'C')]);
+    await app.customize('1.10');
+    await app.field('Name').fill('One');
+    await doubleTap(app.button('Next'), 200);
+    await app.field('Name').fill('Two');
+    await app.finish('Save');
+    expect((await widgetsOf(app)).map(widget => widget.customName ?? null)).toEqual(['One', 'Two', null]);
   });
 
   test('lets the icon follow a typed name only until one is picked', async ({ app }) => {

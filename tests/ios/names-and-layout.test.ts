@@ -88,7 +88,9 @@ it('brings a removed widget back by Undo, and its name by adding it again', asyn
   await app.tap('Edit');
   await app.tap('Remove, Mine');
   await app.tap(/^Undo/);
+  await app.tap('Done');
   expect(app.order()).toEqual(['1.10', '2.10', '3.10']);
+  await app.tap('Edit');
   await app.tap('Remove, Mine');
   await app.launch();
   await app.add();

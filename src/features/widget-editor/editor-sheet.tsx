@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { NameFieldHandle } from './components/name-field';
+import type { TextInput } from 'react-native';
 import type { Draft } from './use-draft';
 import type { Walk } from './use-walk';
 import type { Accessory } from '@/types/accessory';
-import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
-import { Button, closeSheet, Sheet } from '@/components/ui';
+import { useRef, useState } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Button, closeSheet, Sheet, useAnnouncement } from '@/components/ui';
 import { TileModeContext } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
 import { nameOffers } from '@/lib/text/name-offers';
@@ -46,7 +46,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
   const { ownName, accessory, usualIcons, renderList } = subject;
   const { text, setText, draft, change, renamed, changed, tooLong } = useDraft(walk?.place, initial, accessory);
   const { tall, columns, offersBelow, low, slit } = useEditorShape(renderList !== undefined);
-  const nameField = useRef<NameFieldHandle>(null);
+  const nameField = useRef<TextInput>(null);
   const [walking, setWalking] = useState(false);
 
   const valid = !tooLong && subject.isComplete?.(draft) !== false;
@@ -54,12 +54,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
   const canGoOn = walk?.next !== undefined && (valid || !changed);
   const room = accessory?.roomName ?? '';
   const homeName = accessory?.plainName ?? ownName;
-  const description = describeSubject(ownName, accessory);
-
-  useEffect(() => {
-    if (walking)
-      AccessibilityInfo.announceForAccessibility(description);
-  }, [walking, description]);
+  useAnnouncement(walking && describeSubject(ownName, accessory));
 
   function save(): void {
     if (!valid)
@@ -90,7 +85,8 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
   const buttons = (
     <>
       <Button tight={low || walk !== undefined} label={t('common.cancel')} onPress={closeSheet} className={buttonClass} />
-      {walk && <Button tight label={t('editor.next')} disabled={!canGoOn} onPress={goOn} className={buttonClass} />}
+      {/* A double tap skips no tile, but a quick tap after typing counts. */}
+      {walk && <Button tight repeats={changed} label={t('editor.next')} disabled={!canGoOn} onPress={goOn} className={buttonClass} />}
       <Button tight={low || walk !== undefined} kind="primary" label={t('common.save')} disabled={!valid} onPress={save} className={buttonClass} />
     </>
   );
@@ -113,7 +109,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
       title={t('editor.title')}
       header={<EditorHeader ownName={ownName} accessory={accessory} walk={walk}>{low && buttons}</EditorHeader>}
       wide={columns}
-      guarded={changed}
+      unsaved={changed}
       footer={!low && (
         <>
           {pin}

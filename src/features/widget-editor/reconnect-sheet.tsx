@@ -8,6 +8,7 @@ import { closeSheet, Row, Sheet, showToast, Text } from '@/components/ui';
 import { joined } from '@/features/accessories/common/look';
 import { lookOf } from '@/features/accessories/look-of';
 import { useWording } from '@/lib/i18n';
+import { ListCell } from '@/lib/list-cell';
 import { useConnection } from '@/stores/connection-store';
 import { currentCustomization, displayName, useCustomization } from '@/stores/layout/customization';
 import { useLiveAccessory, useWatch } from '@/stores/live';
@@ -59,7 +60,15 @@ export function ReconnectSheet({ lost, reconnect }: Props): ReactNode {
     <Sheet fill={long} title={joined(t('reconnect.title'), lost.customName)}>
       <View className={`-mx-4 ${long ? 'flex-1' : ''}`}>
         {long
-          ? <FlashList data={candidates} keyExtractor={({ id }) => id} renderItem={({ item }) => renderRow(item)} ListHeaderComponent={explanation} />
+          ? (
+              <FlashList
+                data={candidates}
+                keyExtractor={({ id }) => id}
+                renderItem={({ item }) => renderRow(item)}
+                CellRendererComponent={ListCell}
+                ListHeaderComponent={explanation}
+              />
+            )
           : (
               <>
                 {explanation}

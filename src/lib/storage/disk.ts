@@ -1,5 +1,6 @@
 import { createMMKV } from 'react-native-mmkv';
 import { create } from 'zustand';
+import { recordFault } from '../faults';
 import { useForeground } from '../foreground';
 
 const RETRY_MS = 2000;
@@ -24,12 +25,15 @@ export function storedKeys(): string[] {
   return [...new Set([...disk.getAllKeys(), ...waitingTexts.keys()])].filter(key => !waitingRemovals.has(key));
 }
 
-function succeeds(action: () => void): boolean {
+function succeeds(key: string, action: () => void): boolean {
   try {
     action();
     return true;
   }
-  catch {
+  catch (error) {
+    // The retries would crowd out every other fault.
+    if (!stopRetrying)
+      recordFault('save', error, key);
     return false;
   }
 }
@@ -57,12 +61,12 @@ function setUnsaved(unsaved: boolean): void {
 
 export function saveWaiting(): void {
   for (const [key, text] of waitingTexts) {
-    if (succeeds(() => disk.set(key, text)))
+    if (succeeds(key, () => disk.set(key, text)))
       waitingTexts.delete(key);
   }
   // A key is removed only when its content is safe elsewhere.
   for (const key of waitingRemovals) {
-    if (waitingTexts.size === 0 && succeeds(() => disk.remove(key)))
+    if (waitingTexts.size === 0 && succeeds(key, () => disk.remove(key)))
       waitingRemovals.delete(key);
   }
   setUnsaved(waitingTexts.size + waitingRemovals.size > 0);

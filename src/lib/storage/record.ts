@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
+import { recordFault } from '../faults';
 import { readText, removeText, storedKeys, writeText } from './disk';
-
-export { disk } from './disk';
 
 const FORMAT_VERSION = 1;
 
@@ -36,7 +35,8 @@ function readSlot<T>(key: string, schema: z.ZodMiniType<T>): Slot<T> {
     const { version, data } = envelope.parse(JSON.parse(text));
     return version > FORMAT_VERSION ? { key, fault: { problem: 'newer', evidence: text } } : { key, stored: { value: schema.parse(data) } };
   }
-  catch {
+  catch (error) {
+    recordFault('load', error, key);
     return { key, fault: { problem: 'unreadable', evidence: text } };
   }
 }

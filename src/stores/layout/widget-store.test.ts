@@ -159,7 +159,7 @@ it('keeps the fields and the category that a later release added', () => {
   const later = [{ ...first, size: 'large', lastKnown: { ...first.lastKnown, floor: 2 } }, { ...second, lastKnown: { ...second.lastKnown, category: 'robot' } }];
   disk.set(KEY, JSON.stringify({ version: 1, data: later }));
   relaunch();
-  rememberAccessories([{ ...lamp('A'), name: 'Renamed' }]);
+  rememberAccessories([{ ...lamp('A'), name: 'Renamed' }], []);
   expect([order(), useStorageProblems.getState()]).toEqual(['AB', []]);
   expect(stored()).toMatchObject([{ size: 'large', lastKnown: { name: 'Renamed', floor: 2 } }, { lastKnown: { category: 'robot' } }]);
 });

@@ -5,10 +5,11 @@ import type { Widget } from '@/types/layout';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, closeSheet, SearchField, Sheet, Text, useSheetRoom } from '@/components/ui';
+import { Button, Chip, closeSheet, SearchField, Sheet, Text, useAnnouncement, useSheetRoom } from '@/components/ui';
 import { offerAutoIcons } from '@/features/widget-editor/auto-icon';
 import { PinSwitch } from '@/features/widget-editor/components/pin-switch';
 import { useWording } from '@/lib/i18n';
+import { ListCell } from '@/lib/list-cell';
 import { useConnection } from '@/stores/connection-store';
 import { addWidgets, offerWidgetIcons, useWidgets } from '@/stores/layout/widget-store';
 import { AddLineView } from '../add/add-line-view';
@@ -63,7 +64,8 @@ export function AddSheet({ onAdded }: { onAdded: (added: Widget[]) => void }): R
     onAdded(added);
   }
 
-  const nothingFound = searching && lines.length + found.kinds.length === 0;
+  const noMatch = searching && lines.length + found.kinds.length === 0 && t('add.noMatch', { query: query.trim() });
+  useAnnouncement(noMatch);
   const top = (
     <View className="gap-2 px-4">
       <View role="group" aria-label={t('add.more')} className="flex-row flex-wrap gap-x-2">
@@ -71,7 +73,7 @@ export function AddSheet({ onAdded }: { onAdded: (added: Widget[]) => void }): R
           <Chip key={kind} role="checkbox" label={t(`widget.${kind}`)} selected={keys.has(kind)} onPress={() => pick([kind], !keys.has(kind))} />
         ))}
       </View>
-      {nothingFound && <Text role="status" tone="muted" className="p-4 text-center">{t('add.noMatch', { query: query.trim() })}</Text>}
+      {noMatch && <Text tone="muted" className="p-4 text-center">{noMatch}</Text>}
       {!searching && foundIds.length === 0 && <Text tone="muted">{t('add.nothingLeft')}</Text>}
     </View>
   );
@@ -80,7 +82,7 @@ export function AddSheet({ onAdded }: { onAdded: (added: Widget[]) => void }): R
     <Sheet
       fill
       title={t('add.title')}
-      guarded={picks.length > 0}
+      unsaved={picks.length > 0}
       footer={(
         <>
           <PinSwitch pinned={pinned} onChange={setPinned} className={roomy ? 'w-full' : 'grow'} />
@@ -111,6 +113,7 @@ export function AddSheet({ onAdded }: { onAdded: (added: Widget[]) => void }): R
           keyExtractor={line => line.key}
           getItemType={line => line.type}
           renderItem={({ item }) => <AddLineView line={item} picked={isPicked(item)} onPick={pick} />}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={top}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"

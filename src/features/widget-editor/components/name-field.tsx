@@ -2,14 +2,12 @@ import type { ReactNode, Ref } from 'react';
 import type { TextInput, TextInputChangeEvent } from 'react-native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Field, Text } from '@/components/ui';
+import { Button, Field, Text, useAnnouncement } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
 import { MAX_NAME_INPUT, MAX_NAME_LENGTH, nameLength } from '@/lib/text/name';
 
-export type NameFieldHandle = TextInput;
-
 type Props = {
-  ref?: Ref<NameFieldHandle>;
+  ref?: Ref<TextInput>;
   value: string;
   onChange: (text: string) => void;
   placeholder: string;
@@ -47,10 +45,11 @@ export function NameField({ ref, value, onChange, placeholder, hint, error, rese
   }
 
   const problem = tooLong ? t('editor.tooLong', { limit: MAX_NAME_LENGTH }) : error;
+  useAnnouncement(problem, { urgent: true });
   return (
     <View className="gap-1">
       <Field
-        {...{ ref }}
+        ref={ref}
         label={t('editor.name')}
         value={value}
         placeholder={placeholder}
@@ -70,7 +69,7 @@ export function NameField({ ref, value, onChange, placeholder, hint, error, rese
           </View>
         )}
       />
-      <Text aria-live="polite" type="note" tone={problem ? 'danger' : 'muted'} numberOfLines={2} className="min-h-4.5 px-0.5">{problem ?? hint}</Text>
+      <Text type="note" tone={problem ? 'danger' : 'muted'} numberOfLines={2} className="min-h-4.5 px-0.5">{problem ?? hint}</Text>
     </View>
   );
 }

@@ -15,6 +15,6 @@ export function PowerButton({ id }: { id: string }): ReactNode {
   const on = accessory.characteristics.on === true;
   const label = `${t(on ? 'action.turnOff' : 'action.turnOn')}, ${accessory.name}`;
   return (section === 'lights' || section === 'switches') && (
-    <DiscButton kind={on ? 'primary' : 'secondary'} glyph="power" label={label} onPress={() => sendCommand(id, { on: !on })} />
+    <DiscButton repeats kind={on ? 'primary' : 'secondary'} glyph="power" label={label} onPress={() => sendCommand(id, { on: !on })} />
   );
 }

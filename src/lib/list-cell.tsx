@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { LayoutChangeEvent, ViewProps } from 'react-native';
+import { View } from 'react-native';
+
+/**
+ * The `CellRendererComponent` for a FlashList whose data can shrink.
+ * FlashList 2.0 throws when a cell's layout arrives after its row is gone, as it does under a quickly typed search.
+ */
+export function ListCell({ onLayout, ...props }: ViewProps): ReactNode {
+  function measure(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    }
+    catch (error) {
+      if (!String(error).includes('index out of bounds'))
+        throw error;
+    }
+  }
+  return <View {...props} onLayout={measure} />;
+}

@@ -177,3 +177,14 @@ test('a widget added to a long dashboard is brought into view', async ({ app, ba
   await expect(app.tile('120.10')).toBeInViewport({ ratio: 1 });
   await expect.poll(async () => (await inView(app)).length).toBeGreaterThan(18);
 });
+
+test('a widget that is added without a pin is shown under its chip', async ({ app, baseURL }) => {
+  const home = lampHome(200);
+  await open(app, baseURL, home, home.slice(0, -1));
+  await app.tap('Add widget');
+  await app.choose('checkbox', /Switch 200/);
+  await app.choose('switch', 'Pin to Overview');
+  await app.finish('Add 1');
+  await expect(app.page.getByRole('tab', { name: 'Switches' })).toHaveAttribute('aria-selected', 'true');
+  await expect(app.tile('200.10')).toBeInViewport({ ratio: 1 });
+});

@@ -14,16 +14,18 @@ import { FilterChips } from './components/filter-chips';
 import { TileGrid } from './components/tile-grid';
 import { FilterContext } from './filter-context';
 import { useDashboardView } from './use-dashboard-view';
+import { useReturnToOverview } from './use-return-to-overview';
 import { isUnder, sectionOf } from './widget-kinds';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useWording();
   const widgets = useWidgets();
-  const { view, show, setArranging, onPlace } = useDashboardView();
+  const { view, show, setArranging, reset, onPlace } = useDashboardView();
   // The chip or button answers the tap at once, and the grid follows.
   const { visit, filter, arranging, startAt } = useDeferredValue(view);
   const visible = widgets.filter(widget => isUnder(filter, widget));
   useWatch(widgets.flatMap(widget => widget.accessoryId ?? []));
+  useReturnToOverview(reset);
 
   function showFirstNewWidget([added]: Widget[]): void {
     if (!added)

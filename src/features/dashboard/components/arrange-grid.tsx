@@ -5,8 +5,8 @@ import type { Point } from '@/components/ui';
 import type { SortableFlowHandle } from '@/components/ui/deferred/sortable-flow';
 import type { Widget } from '@/types/layout';
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
-import { useDeferredParts, usePageMetrics } from '@/components/ui';
+import { useWindowDimensions } from 'react-native';
+import { announce, useDeferredParts, usePageMetrics } from '@/components/ui';
 import { TileModeContext } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
 import { moveWidget } from '@/stores/layout/widget-store';
@@ -69,7 +69,7 @@ export function ArrangeGrid({ widgets, startAt, onPlace }: GridProps): ReactNode
     if (!displaced || displaced.id === id)
       return;
     moveWidget(id, displaced.id);
-    AccessibilityInfo.announceForAccessibility(t('arrange.moved', { place: index + 1, total: widgets.length }));
+    announce(t('arrange.moved', { place: index + 1, total: widgets.length }));
   }
 
   function onDrop(): void {

@@ -11,6 +11,9 @@ const shortestLoneHead = 5;
 
 /** The folded words of a text. Apostrophes don't split a word, and emoji and punctuation are dropped. */
 export function wordsOf(text: string): string[] {
+  // Most of the catalogue's thousands of phrases need no folding, which is the slow part of indexing them.
+  if (/^[a-z0-9 ]*$/.test(text))
+    return text.split(' ').filter(Boolean);
   return foldText(text).replaceAll('\'', '').match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 

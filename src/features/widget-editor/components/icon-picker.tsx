@@ -14,7 +14,7 @@ import { IconGrid } from './icon-grid';
 const EIGHT_COLUMN_WIDTH = 640;
 
 /** Nobody looks further than this for a match, and one letter has hundreds. */
-const RESULT_ROWS = 3;
+const MAX_RESULTS = 16;
 
 type Props = { hints: IconHints; value: string | undefined; onChange: (key: string | undefined) => void };
 type PartProps = { library: IconLibrary; choice: IconChoice };
@@ -47,7 +47,8 @@ function NoResults({ query, onClear }: QueryProps): ReactNode {
 
 function Results({ library, choice, query, onClear }: PartProps & QueryProps): ReactNode {
   const { t, language } = useWording();
-  const keys = library.searchIcons(query, language).slice(0, RESULT_ROWS * choice.columns);
+  const inWholeRows = MAX_RESULTS - MAX_RESULTS % choice.columns;
+  const keys = library.searchIcons(query, language).slice(0, inWholeRows);
   return keys.length > 0 ? <IconGrid title={t('icons.results')} keys={keys} choice={choice} /> : <NoResults query={query} onClear={onClear} />;
 }
 

@@ -6,10 +6,12 @@ import type { Accessory } from '@/types/accessory';
 import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Button, closeSheet, Sheet, useAnnouncement } from '@/components/ui';
+import { joined } from '@/features/accessories/common/look';
 import { TileModeContext } from '@/features/accessories/common/tile-mode';
 import { useWording } from '@/lib/i18n';
 import { nameOffers } from '@/lib/text/name-offers';
-import { describeSubject, EditorHeader } from './components/editor-header';
+import { parentLabel } from '@/types/accessory';
+import { EditorHeader } from './components/editor-header';
 import { IconPicker } from './components/icon-picker';
 import { NameField } from './components/name-field';
 import { NameOffers } from './components/name-offers';
@@ -54,7 +56,9 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
   const canGoOn = walk?.next !== undefined && (valid || !changed);
   const room = accessory?.roomName ?? '';
   const homeName = accessory?.plainName ?? ownName;
-  useAnnouncement(walking && describeSubject(ownName, accessory));
+  // This tells one "Main Lights" from the others.
+  const description = joined(room, ownName, accessory && parentLabel(accessory));
+  useAnnouncement(walking && description);
 
   function save(): void {
     if (!valid)
@@ -107,7 +111,7 @@ export function EditorSheet({ initial, walk, onSave, ...subject }: Props): React
     <Sheet
       fill
       title={t('editor.title')}
-      header={<EditorHeader ownName={ownName} accessory={accessory} walk={walk}>{low && buttons}</EditorHeader>}
+      header={<EditorHeader description={description} accessory={accessory} walk={walk}>{low && buttons}</EditorHeader>}
       wide={columns}
       unsaved={changed}
       footer={!low && (

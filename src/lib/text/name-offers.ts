@@ -12,7 +12,7 @@ const EVE_PRODUCT = /^Eve (?=Energy|Degree|Room|Weather|Thermo|Door|Motion|Flare
 
 /** Such as "A19", "50FF", "20833F" or "123456", but not "2", "1st", "60W" or "2024". */
 function isCode(word: string): boolean {
-  const everyday = /^(?:\d{1,4}|\d{1,3}(?:st|nd|rd|th|w|v|m|cm|k|d|er)|co2|pm2\.5|pm10)$/i;
+  const everyday = /^(?:\d{1,4}|\d{1,3}(?:st|nd|rd|th|[wvmkd]|cm|er)|co2|pm2\.5|pm10)$/i;
   return /^[\w.]+$/.test(word) && /\d/.test(word) && !everyday.test(word);
 }
 

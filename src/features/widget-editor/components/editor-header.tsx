@@ -3,19 +3,12 @@ import type { Walk } from '../use-walk';
 import type { Accessory } from '@/types/accessory';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
-import { joined } from '@/features/accessories/common/look';
 import { useWording } from '@/lib/i18n';
-import { parentLabel } from '@/types/accessory';
 import { PowerButton } from './power-button';
 
-/** Tells this "Main Lights" from the others. */
-export function describeSubject(ownName: string, accessory: Accessory | undefined): string {
-  return joined(accessory?.roomName, ownName, accessory && parentLabel(accessory));
-}
+type Props = { description: string; accessory?: Accessory; walk?: Walk; children?: ReactNode };
 
-type Props = { ownName: string; accessory?: Accessory; walk?: Walk; children?: ReactNode };
-
-export function EditorHeader({ ownName, accessory, walk, children }: Props): ReactNode {
+export function EditorHeader({ description, accessory, walk, children }: Props): ReactNode {
   const { t } = useWording();
   return (
     <View className="flex-1 flex-row items-center gap-2">
@@ -24,7 +17,7 @@ export function EditorHeader({ ownName, accessory, walk, children }: Props): Rea
           <Text role="heading" aria-level={2} type="headline">{t('editor.title')}</Text>
           {walk && <Text type="small" tone="muted">{t('editor.place', { place: walk.place, total: walk.total })}</Text>}
         </View>
-        <Text testID="editor-subject" type="small" tone="muted" numberOfLines={2}>{describeSubject(ownName, accessory)}</Text>
+        <Text testID="editor-subject" type="small" tone="muted" numberOfLines={2}>{description}</Text>
       </View>
       {accessory && <PowerButton id={accessory.id} />}
       {children}

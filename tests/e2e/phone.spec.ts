@@ -264,6 +264,18 @@ test.describe('320 wide', () => {
     expect(await damagedWords(app.tile('4.10'))).toEqual([]);
   });
 
+  test('a lock\'s long German button breaks no word of its row', async ({ app }) => {
+    await app.enter([device(1, 'Haustür', 'Flur', lock()), device(2, 'Kellertür', 'Flur', lock(0))]);
+    await app.tap('Settings');
+    await app.choose('radio', 'Deutsch');
+    await app.tap('Zurück');
+    await app.tap('Alle Geräte');
+    await app.shows('1.10', /^Abgeschlossen/);
+    await app.shows('2.10', /^Aufgeschlossen/);
+    for (const id of ['1.10', '2.10'])
+      expect(await damagedWords(app.tile(id))).toEqual([]);
+  });
+
   test('names that differ only in their last word are told apart', async ({ app }) => {
     await app.enter([lamp(1, 'Upstairs Bedroom Ceiling Left'), lamp(2, 'Upstairs Bedroom Ceiling Right')]);
     await app.tap('Search');

@@ -8,8 +8,12 @@ import { tick } from '@/lib/haptics';
 import { joined } from './common/look';
 import { spokenLabel } from './look-of';
 
-/** Below this width, at the usual text size, wide controls and a further button leave a name no room. */
-const ROOMY_WIDTH = 380;
+// In points, at the usual text size. They are estimates, so that a row has its final height when it is first drawn.
+const MARGINS_AND_ICON = 120;
+const DISC_WIDTH = 48;
+const LETTER_WIDTH = 8;
+const BUTTON_PADDING = 28;
+const LONG_WORD_WIDTH = 102;
 
 type Props = RowProps & {
   look: Look & { flag?: string };
@@ -29,13 +33,17 @@ function ActionButton({ action, name, onAct }: { action: NonNullable<Look['actio
   return action.glyph ? <DiscButton {...shared} glyph={action.glyph} label={spoken} /> : <Button {...shared} tight label={action.label} aria-label={spoken} />;
 }
 
-/** A row that shows a state, and ends in the controls that act on it. */
+function actionWidth({ action }: Look, fontScale: number): number {
+  return !action || action.glyph ? DISC_WIDTH : BUTTON_PADDING + action.label.length * LETTER_WIDTH * fontScale;
+}
+
+/** A row that shows a state, and ends in the controls that act on it. They go beneath where they would make words break. */
 export function StateRow({ look, note, onAct, quickControls, trailing, testID, ...props }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { action } = look;
   const controls = quickControls || (action && onAct && <ActionButton action={action} name={props.title} onAct={onAct} />);
-  const wideControls = Boolean(quickControls || (controls && !action?.glyph));
-  const stacked = wideControls && Boolean(trailing) && width / fontScale < ROOMY_WIDTH;
+  const buttonsWidth = (quickControls ? 2 * DISC_WIDTH : actionWidth(look, fontScale)) + (trailing ? DISC_WIDTH : 0);
+  const stacked = Boolean(controls) && width - MARGINS_AND_ICON - buttonsWidth < LONG_WORD_WIDTH * fontScale;
 
   return (
     <View testID={testID}>
@@ -44,7 +52,7 @@ export function StateRow({ look, note, onAct, quickControls, trailing, testID, .
         detail={joined(look.status, look.flag, note)}
         detailTone={look.tone}
         icon={{ glyph: look.glyph, accent: look.accent }}
-        trailing={(controls || trailing) && (
+        trailing={((controls && !stacked) || trailing) && (
           <>
             {!stacked && controls}
             {trailing}

@@ -52,19 +52,27 @@ export function GroupEditorSheet({ group }: { group?: LightGroup }): ReactNode {
     closeSheet();
   }
 
+  const title = t(group ? 'group.edit' : 'group.new');
+  const buttonShape = sideways ? { tight: true } : { className: 'grow' };
   const buttons = (
     <>
-      <Button label={t('common.cancel')} onPress={closeSheet} className="grow" />
-      <Button kind="primary" label={t('common.save')} onPress={save} className="grow" />
+      <Button {...buttonShape} label={t('common.cancel')} onPress={closeSheet} />
+      <Button {...buttonShape} kind="primary" label={t('common.save')} onPress={save} />
     </>
   );
+  // Above the keyboard, a phone on its side has no height to spare for a footer.
+  const header = (
+    <View className="flex-1 flex-row items-center gap-2">
+      <Text role="heading" aria-level={2} type="headline" className="flex-1">{title}</Text>
+      {sideways && buttons}
+    </View>
+  );
   return (
-    <Sheet fill wide={sideways} title={t(group ? 'group.edit' : 'group.new')} unsaved={changed} footer={!sideways && buttons}>
+    <Sheet fill wide={sideways} title={title} header={header} unsaved={changed} footer={!sideways && buttons}>
       <View className={`flex-1 ${sideways ? 'flex-row gap-8' : 'gap-2'}`}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={sideways ? { flex: 1 } : { flexGrow: 0 }} contentContainerClassName="grow gap-1">
+        <ScrollView keyboardShouldPersistTaps="handled" style={sideways ? { flex: 1 } : { flexGrow: 0 }} contentContainerClassName="gap-1">
           <NameField value={text} onChange={setText} placeholder={t('group.namePlaceholder')} error={attempted && !name ? t('group.needsName') : undefined} />
           <Text type="small" tone={attempted && tooFew ? 'danger' : 'muted'}>{lightsHint}</Text>
-          {sideways && <View className="mt-auto flex-row flex-wrap gap-3 pt-2">{buttons}</View>}
         </ScrollView>
         <View className="-mx-4 flex-1">
           <LightChoices lights={lights} group={group} value={memberIds} onChange={setMemberIds} />

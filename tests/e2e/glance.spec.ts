@@ -7,7 +7,7 @@ const banner = app => app.page.getByTestId('emergency');
 
 const house = [
   device(1, 'Back Door', 'Kitchen', lock(0)),
-  device(2, 'Garage', 'Garden', garageDoor(0)),
+  device(2, 'Garage', 'Shed', garageDoor(0)),
   device(3, 'Main Lights', 'Kitchen', light({ on: true })),
   device(4, 'Main Lights', 'Study', light({ on: true })),
   device(5, 'Study Lamp', 'Study', light({ on: true })),

@@ -1,4 +1,4 @@
-import type { Look } from './common/look';
+import type { AccessoryType, Look } from './common/look';
 import type { IconSquareProps } from '@/components/ui';
 import type { Attention } from '@/lib/home/type-rules';
 import type { Wording } from '@/lib/i18n';
@@ -42,8 +42,8 @@ function iconOf({ glyph, accent, active = accent !== undefined, security }: Look
 }
 
 /** A look that claims no state. It keeps the tap, except that a type under Security then opens its details. */
-function withoutState({ glyph, security, action }: Look, status: string, keepsAction = !security): Look {
-  const plain = security ? unsureLook(status) : { status, glyph };
+function withoutState({ emblem }: AccessoryType, { security, action }: Look, status: string, keepsAction = !security): Look {
+  const plain = security ? unsureLook(status) : { status, glyph: emblem.glyph };
   return { ...plain, action: keepsAction && action ? { ...action, lit: false } : undefined };
 }
 
@@ -57,15 +57,15 @@ function trueLook(accessory: LiveAccessory, wording: Wording): Look & { surface:
   const beside = (note: string): Look & { surface: Surface } => ({ ...look, surface, status: joined(look.status, note), spoken: undefined });
 
   if (isSilent(accessory))
-    return attention === 'emergency' ? beside(t('state.noResponse')) : { ...withoutState(look, t('state.noResponse'), true), surface: 'dormant' };
+    return attention === 'emergency' ? beside(t('state.noResponse')) : { ...withoutState(type, look, t('state.noResponse'), true), surface: 'dormant' };
   if (attention === 'emergency' || attention === 'stuck')
     return trouble ? beside(t(`state.${trouble}`)) : { ...look, surface };
   // A tap shows at once, but under Security only as travel: it says nothing of how things stand.
   const showsTap = look.security ? accessory.travelling : accessory.pending;
   if (accessory.updating && !showsTap)
-    return { ...withoutState(look, t('state.updating')), surface: 'normal' };
+    return { ...withoutState(type, look, t('state.updating')), surface: 'normal' };
   if (trouble)
-    return type.keepsStateInTrouble ? beside(t(`state.${trouble}`)) : { ...withoutState(look, t(`state.${trouble}`)), surface: 'dormant' };
+    return type.keepsStateInTrouble ? beside(t(`state.${trouble}`)) : { ...withoutState(type, look, t(`state.${trouble}`)), surface: 'dormant' };
   return { ...look, surface };
 }
 

@@ -4,6 +4,7 @@ import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { attentionOf, isCertain, isSilent, lookOf } from '@/features/accessories/look-of';
 import { estimatedWidth } from '@/lib/fit-words';
 import { displayName } from '@/stores/layout/customization';
+import { categories } from '@/types/accessory';
 
 export const concerns = ['emergency', 'exposed', 'silent', 'unsure', 'lit'] as const;
 
@@ -42,6 +43,8 @@ export function statusWords(all: LiveAccessory[], wording: Wording, pictureFaile
       by[concern].push(accessory);
   }
 
+  // Where not all fit, a lock goes before a garage door, and that before a window.
+  by.exposed.sort((a, b) => categories.indexOf(a.category) - categories.indexOf(b.category));
   const exposed = by.exposed.map(accessory => phraseFor(accessory, all, wording));
   const counts = (['silent', 'lit'] as const).flatMap(concern => by[concern].length > 0 ? t(`glance.${concern}`, { count: by[concern].length }) : []);
   if (exposed.length + counts.length > 0)

@@ -9,6 +9,7 @@ import { DetailSheet } from '@/features/accessories/detail-sheet';
 import { lookOf } from '@/features/accessories/look-of';
 import { StateRow } from '@/features/accessories/state-row';
 import { useWording } from '@/lib/i18n';
+import { ListCell } from '@/lib/list-cell';
 import { useCustomization } from '@/stores/layout/customization';
 import { sendCommand, useLiveAccessories, useLiveAccessory, useSnapshots } from '@/stores/live';
 import { concernOf, concerns } from './home-status';
@@ -72,7 +73,15 @@ export function StatusSheet(): ReactNode {
       {lines.length === 0 && <Text tone="muted">{t('glance.calmHelp')}</Text>}
       <View className={many ? '-mx-4 flex-1' : '-mx-4 -mt-4'}>
         {many
-          ? <FlashList data={lines} keyExtractor={({ id }) => id} renderItem={({ item }) => <StatusRow {...item} />} maintainVisibleContentPosition={{ disabled: true }} />
+          ? (
+              <FlashList
+                data={lines}
+                keyExtractor={({ id }) => id}
+                renderItem={({ item }) => <StatusRow {...item} />}
+                CellRendererComponent={ListCell}
+                maintainVisibleContentPosition={{ disabled: true }}
+              />
+            )
           : lines.map(line => <StatusRow key={line.id} {...line} />)}
       </View>
     </Sheet>

@@ -6,6 +6,7 @@ import { Button, Message, Page, PageHeader, PageScroll, showToast, Text, usePage
 import { joined } from '@/features/accessories/common/look';
 import { useFaults } from '@/lib/faults';
 import { useWording } from '@/lib/i18n';
+import { ListCell } from '@/lib/list-cell';
 import { useNavigator } from '@/lib/navigation';
 import { formatInstant, formatTime } from '@/lib/time/format';
 import { useMinute } from '@/lib/time/minute';
@@ -48,6 +49,7 @@ export function FaultsScreen(): ReactNode {
               data={faults}
               keyExtractor={({ key }) => String(key)}
               renderItem={({ item }) => <FaultRow fault={item} />}
+              CellRendererComponent={ListCell}
               ListHeaderComponent={<Text type="note" tone="muted" className="px-4 pb-3">{t('faults.help')}</Text>}
               maintainVisibleContentPosition={{ disabled: true }}
               tabIndex={0}

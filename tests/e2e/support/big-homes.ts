@@ -1,4 +1,20 @@
-import { alarm, camera, curtain, device, fan, heaterCooler, hygrometer, light, lock, outlet, thermometer, thermostat, wallSwitch } from '../../../src/lib/home/stand-in/blueprints';
+import {
+  alarm,
+  camera,
+  curtain,
+  detector,
+  device,
+  fan,
+  garageDoor,
+  heaterCooler,
+  hygrometer,
+  light,
+  lock,
+  outlet,
+  thermometer,
+  thermostat,
+  wallSwitch,
+} from '../../../src/lib/home/stand-in/blueprints';
 import { storageKey } from './app';
 
 const rooms = ['Kitchen', 'Lounge', 'Hall', 'Bedroom', 'Study', 'Küche', 'Garden', 'Loft', 'Bathroom', 'Cellar'];
@@ -33,7 +49,13 @@ export function variedHome(count: number) {
     ['Aircon', 'thermostat', heaterCooler({ on: true, low: 18, high: 23 })],
     ['Alarm', 'alarm', alarm(1)],
   ];
-  return homeFrom(count, aid => aid === 9 || aid === 19 ? ['Camera', 'camera', camera()] : kinds[aid % kinds.length]);
+  const rarer = {
+    25: ['Motion', 'motion', detector('motion')],
+    27: ['Window', 'contact', detector('contact')],
+    28: ['Leak', 'leak', detector('leak')],
+    0: ['Garage', 'garage', garageDoor()],
+  };
+  return homeFrom(count, aid => aid === 9 || aid === 19 ? ['Camera', 'camera', camera()] : rarer[aid % 30] ?? kinds[aid % kinds.length]);
 }
 
 /** The storage of a user who has added all of a home on the tablet, with a clock, and its first 24 on the phone. */

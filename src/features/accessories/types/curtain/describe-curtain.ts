@@ -20,7 +20,7 @@ export function describeCurtain(accessory: LiveAccessory, { t }: Wording): Look 
   if (direction)
     return { ...open, status: t(`state.${direction}`) };
   if (position === undefined)
-    return { ...closed, status: t('state.unknown') };
+    return { glyph: 'progress-question', status: t('state.unknown') };
 
   // A stray tap must not open a window to the rain.
   const tappable = !isWindow && limits.targetPosition?.writable;

@@ -12,7 +12,7 @@ export const contactType = detectorType({
 export const motionType = detectorType({
   rules: detectorRules('85', '22', undefined),
   raised: { word: 'motion', glyph: 'motion-sensor' },
-  resting: { word: 'clear', glyph: 'motion-sensor-off' },
+  resting: { word: 'clear', glyph: 'radar' },
   emblem: 'walk',
   icons: ['movement', 'moving-ball', 'presence', 'occupant', 'eye', 'bell', 'person', 'paw'],
 });

@@ -188,3 +188,43 @@ test('a widget that is added without a pin is shown under its chip', async ({ ap
   await expect(app.page.getByRole('tab', { name: 'Switches' })).toHaveAttribute('aria-selected', 'true');
   await expect(app.tile('200.10')).toBeInViewport({ ratio: 1 });
 });
+
+for (const arranging of [false, true]) {
+  test(`the grid keeps its tiles and its place beneath Settings, and survives a rotation there${arranging ? ', in edit mode' : ''}`, async ({ app, baseURL }) => {
+    await open(app, baseURL, lampHome(200));
+    if (arranging)
+      await edit(app);
+    await scrollTo(app, 2000);
+    const before = await inView(app);
+    await app.tap('Settings');
+    await pause(500);
+    expect((await mounted(app)).length).toBeLessThanOrEqual(54);
+    await app.tap('Back');
+    await expect.poll(() => inView(app)).toEqual(before);
+
+    await app.tap('Settings');
+    await app.page.setViewportSize({ width: 820, height: 1180 });
+    await pause(500);
+    await app.tap('Back');
+    await expect.poll(async () => (await inView(app)).length).toBeGreaterThanOrEqual(16);
+    await app.page.setViewportSize({ width: 1180, height: 820 });
+    await expect.poll(async () => (await inView(app)).length).toBeGreaterThanOrEqual(12);
+  });
+}
+
+test('a grid that starts beneath Settings shows its tiles afterwards', async ({ app, baseURL }) => {
+  await open(app, baseURL, lampHome(200));
+  await app.page.goto('/settings');
+  await app.tap('Back');
+  await expect.poll(async () => (await inView(app)).slice(0, 18)).toEqual(idsOf(lampHome(18)));
+});
+
+test('a narrow window that is scrolled to its end stays full when it widens and the rows become few', async ({ app, baseURL }) => {
+  await open(app, baseURL, lampHome(60));
+  await app.page.setViewportSize({ width: 320, height: 820 });
+  await expect(app.tile('12.10')).toHaveCount(0);
+  await scrollToEnd(app, '60.10');
+  await app.page.setViewportSize({ width: 1180, height: 820 });
+  await expect(app.tile('60.10')).toBeInViewport();
+  await expect.poll(async () => (await inView(app)).length).toBeGreaterThanOrEqual(18);
+});

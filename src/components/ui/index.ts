@@ -35,6 +35,5 @@ export type { Tone } from './tones';
 export { onActivity } from './touch/activity';
 export { Touchable, type TouchableProps } from './touchable';
 export { useAnnouncement } from './use-announcement';
-export { useGrowingCount } from './use-growing-count';
 export { useOnScreen } from './use-on-screen';
 export { WashedView } from './washed-view';

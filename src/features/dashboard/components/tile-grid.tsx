@@ -2,15 +2,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { GridProps } from '../scroll-place';
-import type { GridRowProps } from './grid-row';
+import type { CellProps } from '@/lib/cell-view';
 import type { Widget } from '@/types/layout';
 import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { usePageMetrics } from '@/components/ui';
+import { CellView } from '@/lib/cell-view';
 import { packRows, rowOf, spanOf } from '../rows';
 import { placeOf } from '../scroll-place';
 import { TILE_GAP, useColumns } from '../use-columns';
-import { GridRow } from './grid-row';
 import { WidgetTile } from './widget-tile';
 
 /** Twice this is drawn beyond the screen, most of it ahead of a scroll. */
@@ -21,8 +21,8 @@ const wholeScreenAtOnce = { initialDrawBatchSize: 12 };
 const keepOffset = { disabled: true };
 const rowLayout = { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP } as const;
 
-function Row({ style, ...props }: GridRowProps): ReactNode {
-  return <GridRow {...props} style={[style, rowLayout]} />;
+function Row({ style, ...props }: CellProps): ReactNode {
+  return <CellView {...props} style={[style, rowLayout]} />;
 }
 
 /** The live tiles. Only the rows on and near the screen are mounted, so a large house costs what a small one does. */

@@ -38,3 +38,11 @@ it('draws only the icons near the screen, and saves one from far down the catalo
   await app.tap('Customize');
   expect(app.find('radio', 'Cactus').state.checked).toBe(true);
 });
+
+it('keeps drawing icons when a wider window leaves the catalogue fewer rows than were scrolled past', async () => {
+  const app = await openEditor();
+  await app.resize({ width: 400, height: 820 });
+  await app.seek('radio', 'Location pin');
+  await app.resize({ width: 1180, height: 820 });
+  expect(icons(app).length).toBeGreaterThan(16);
+});

@@ -5,6 +5,7 @@ import type { IconGroup } from '@/lib/icons/catalogue';
 import { FlashList } from '@shopify/flash-list';
 import { createContext, memo, use } from 'react';
 import { useWording } from '@/lib/i18n';
+import { ListCell } from '@/lib/list-cell';
 import { IconGrid } from './icon-grid';
 
 type IconRow = { group: IconGroup; continued: boolean; keys: string[] };
@@ -37,6 +38,7 @@ const Rows = memo(({ groups, choice }: Props): ReactNode => {
       getItemType={({ continued }) => continued ? 'row' : 'headed row'}
       renderItem={({ item }) => <IconGrid title={t(`icons.group.${item.group}`)} continued={item.continued} keys={item.keys} choice={choice} />}
       ListHeaderComponent={Header}
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -24,7 +24,6 @@ function watchClasses(missing: Set<string>) {
 
 /** One run of the app: every module is evaluated afresh, and only `system` and `homeKit` are older. */
 export function startProcess(system: System, homeKit: HomeDriver, missingClasses: Set<string>) {
-  jest.resetModules();
   const emit = (name: string, payload: unknown) => fromApp('react-native').DeviceEventEmitter.emit(name, payload);
   const gestures = createGestures(emit);
   const { bridge, stop: stopBridge } = bridgeOver(homeKit);
@@ -80,6 +79,8 @@ export function startProcess(system: System, homeKit: HomeDriver, missingClasses
   Object.defineProperty(globalThis, 'requestAnimationFrame', { configurable: true, get: () => nextFrame, set() {} });
   Object.assign(globalThis, { cancelAnimationFrame: clearTimeout });
 
+  // Last, because it wakes Expo's lazy globals, which load parts of React Native and so read the device.
+  jest.resetModules();
   watchClasses(missingClasses);
   const renderer = fromApp('react-native/Libraries/Renderer/shims/ReactFabric').default;
   const onError = (error: unknown) => console.error(error);

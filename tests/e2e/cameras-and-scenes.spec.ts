@@ -1,8 +1,8 @@
 import { action, camera, device, light, lock } from '../../src/lib/home/stand-in/blueprints';
 import { homeOf } from './support/app';
 import { expect, phone, test } from './support/fixtures';
-import { longPress } from './support/touch';
 import { countInFullView } from './support/text-fit';
+import { longPress } from './support/touch';
 
 const yard = device(1, 'Yard', 'Garden', camera());
 const porch = device(2, 'Porch', 'Garden', camera());

@@ -16,10 +16,12 @@ async function enterAt(app, time, ...widgets) {
 }
 
 // Only the app is told, so that the browser can still fetch the parts of it that load late.
-const setOnline = (app, online) => app.page.evaluate((value) => {
-  Object.defineProperty(navigator, 'onLine', { value, configurable: true });
-  dispatchEvent(new Event(value ? 'online' : 'offline'));
-}, online);
+function setOnline(app, online) {
+  return app.page.evaluate((value) => {
+    Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+    dispatchEvent(new Event(value ? 'online' : 'offline'));
+  }, online);
+}
 
 async function chooseLocation(app, place) {
   await app.tap('Settings');
@@ -152,7 +154,8 @@ test('Auto follows the sun over a chosen city, with no weather widget', async ({
 
 test('acceptance 11: on Auto the night colour shows after the cached sunset', async ({ app }) => {
   await enterAt(app, '2027-01-06T16:00:00Z');
-  const data = { lat: 0, lon: 0, fetchedAt: '2026-12-01T09:00:00Z', tempC: 3, weatherCode: 0, hourlyRainProb: [], sunrise: '2026-12-01T08:05:00Z', sunset: '2026-12-01T16:10:00Z' };
+  const sun = { sunrise: '2026-12-01T08:05:00Z', sunset: '2026-12-01T16:10:00Z' };
+  const data = { lat: 0, lon: 0, fetchedAt: '2026-12-01T09:00:00Z', tempC: 3, weatherCode: 0, hourlyRainProb: [], ...sun };
   await app.store(WEATHER, JSON.stringify({ version: 1, data }));
   await app.page.reload();
   await background(app, 'meadow');

@@ -243,6 +243,14 @@ test('a new query shows the top of its results, which scroll away short of the f
   await expect(app.tile('1.10')).toBeInViewport();
 });
 
+test('the list is still there on return from another screen', async ({ app }) => {
+  await app.enter(manyLamps);
+  await addDevices(app, 'Lamp 1', 'Lamp 2', 'Lamp 3', 'Lamp 4');
+  await app.tap('Settings');
+  await app.tap('Back');
+  await expect.poll(() => rows(app)).toEqual(['1.10', '2.10', '3.10', '4.10']);
+});
+
 test('the Room view is kept for the next start', async ({ app }) => {
   await app.enter(lamps);
   await addDevices(app, 'One', 'Three');

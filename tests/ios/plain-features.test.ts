@@ -143,8 +143,9 @@ describe('on the phone', () => {
   it.each([{ width: 320, height: 568, keyboardHeight: 253 }, { width: 844, height: 390, keyboardHeight: 200 }])(
     'makes a group on a screen of $width by $height, with the keyboard up',
     async ({ keyboardHeight, ...window }) => {
-      const app = new App('iPhone', { window, keyboardHeight, insets: { top: window.width === 320 ? 20 : 0, right: 0, bottom: 0, left: 0 } });
+      const app = new App('iPhone', { keyboardHeight, insets: { top: window.width === 320 ? 20 : 0, right: 0, bottom: 0, left: 0 } });
       await app.enter([dimmer, bulb, spot]);
+      await app.resize(window);
       await app.tap('New group');
       await app.type('Name', 'Pair');
       await app.choose('checkbox', /^Dimmer/);

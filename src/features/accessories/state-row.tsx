@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { RowProps } from '@/components/ui';
 import type { Look } from './common/look';
+import type { RowProps } from '@/components/ui';
 import type { Values } from '@/types/accessory';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, DiscButton, Row } from '@/components/ui';

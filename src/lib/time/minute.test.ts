@@ -1,8 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useMinute } from './minute';
 
-jest.unmock('./minute');
-
 const shownTime = ({ result }) => new Date(result.current.now).toISOString().slice(11, 16);
 
 it('keeps one timer while any clock shows, none otherwise, and is right when the next one appears', async () => {

@@ -3,7 +3,7 @@ import { localWeatherSource } from './weather-source';
 
 afterEach(jest.useRealTimers);
 
-it.each(['2027-03-27T23:40Z', '2027-10-31T00:20Z', '2027-10-31T01:20Z'])('gives six hours in a row from the present one at %s, as the clocks change', async (time) => {
+it.each(['2027-03-27T23:40Z', '2027-10-31T00:20Z', '2027-10-31T01:20Z'])('gives six hours in a row at %s, as the clocks change', async (time) => {
   const now = Date.parse(time);
   jest.useFakeTimers({ now });
   const starts = comingRain(await localWeatherSource.fetch({ lat: 51.51, lon: -0.13 }), now).map(({ start }) => start);

@@ -5,13 +5,13 @@ import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { joined } from '@/features/accessories/common/look';
 import { DetailSheet } from '@/features/accessories/detail-sheet';
 import { lookOf } from '@/features/accessories/look-of';
+import { StateRow } from '@/features/accessories/state-row';
 import { useWording } from '@/lib/i18n';
 import { sendCommand, useLiveAccessory, useWatch } from '@/stores/live';
 import { customizeAccessory } from '../customize-accessory';
 import { useMembership } from '../use-membership';
 import { MembershipButton } from './membership-button';
 import { RemovedRow } from './removed-row';
-import { StateRow } from '@/features/accessories/state-row';
 
 export function AccessoryRow({ entry, mode, showRoom }: EntryRowProps): ReactNode {
   const wording = useWording();

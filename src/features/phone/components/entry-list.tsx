@@ -9,6 +9,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { Heading, Row, usePageMetrics } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
+import { ListCell } from '@/lib/list-cell';
 import { entryKey } from '../phone-entries';
 import { AccessoryRow } from './accessory-row';
 import { GroupRow } from './group-row';
@@ -54,6 +55,7 @@ export function EntryList({ lists, listKey, mode, showRoom }: Props): ReactNode 
         keyExtractor={({ entry }) => entryKey(entry)}
         getItemType={({ entry }) => entry.targetType}
         renderItem={({ item }) => <EntryLine {...item} mode={mode} showRoom={showRoom} />}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import type { EntryRowProps } from './row-mode';
 import { Banner, openSheet } from '@/components/ui';
+import { StateRow } from '@/features/accessories/state-row';
 import { useWording } from '@/lib/i18n';
 import { deleteLightGroup, useLightGroups } from '@/stores/layout/phone-store';
 import { MIN_GROUP_SIZE } from '@/types/layout';
 import { commandAll, describeGroup, useMembers } from '../light-group';
 import { useMembership } from '../use-membership';
 import { GroupSheet } from './group-sheet';
-import { StateRow } from '@/features/accessories/state-row';
 
 export function GroupRow({ entry }: EntryRowProps): ReactNode {
   const wording = useWording();

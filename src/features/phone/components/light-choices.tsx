@@ -3,6 +3,7 @@ import type { LightGroup } from '@/types/layout';
 import { FlashList } from '@shopify/flash-list';
 import { Row } from '@/components/ui';
 import { useWording } from '@/lib/i18n';
+import { ListCell } from '@/lib/list-cell';
 import { toggled } from '@/lib/toggled';
 
 export type LightChoice = { id: string; title: string; detail: string };
@@ -21,6 +22,7 @@ export function LightChoices({ lights, group, value, onChange }: Props): ReactNo
       extraData={value}
       keyExtractor={({ id }) => id}
       renderItem={({ item: { id, ...row } }) => <Row {...row} role="checkbox" checked={value.includes(id)} onPress={() => onChange(toggled(value, id))} />}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
     />

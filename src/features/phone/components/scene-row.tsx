@@ -7,6 +7,7 @@ import type { Scene } from '@/types/home';
 import type { PhoneItem } from '@/types/layout';
 import { accents, Button, openSheet, Sheet } from '@/components/ui';
 import { StateHeader } from '@/features/accessories/common/state-header';
+import { StateRow } from '@/features/accessories/state-row';
 import { sceneGlyph, useSceneRun } from '@/features/scenes/use-scene-run';
 import { EditorSheet } from '@/features/widget-editor/editor-sheet';
 import { useWording } from '@/lib/i18n';
@@ -17,7 +18,6 @@ import { useMembership } from '../use-membership';
 import { MembershipButton } from './membership-button';
 import { RemovedRow } from './removed-row';
 import { RowPreview } from './row-preview';
-import { StateRow } from '@/features/accessories/state-row';
 
 function restingLook(scene: Scene, iconKey: string | undefined, { t }: Wording): Look {
   return { status: t('category.scene'), glyph: sceneGlyph(scene.name, iconKey), accent: accents.green };

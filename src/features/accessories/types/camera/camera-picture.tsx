@@ -13,7 +13,10 @@ export function CameraPicture({ id, snapshot, fit }: Props): ReactNode {
   const { Picture } = useConnection();
   const width = snapshot && (fit === 'cover' ? Math.max : Math.min)(box.width, box.height * snapshot.aspectRatio);
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center overflow-hidden bg-picture" onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
+    <View
+      className="pointer-events-none absolute inset-0 items-center justify-center overflow-hidden bg-picture"
+      onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
+    >
       {snapshot && Picture
         ? <View key={id} style={{ width, aspectRatio: snapshot.aspectRatio }}><Picture cameraId={id} takenAt={snapshot.takenAt} /></View>
         : <Glyph name="image-outline" size={32} tone="onPicture" className="opacity-40" />}

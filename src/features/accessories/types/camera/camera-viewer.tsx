@@ -11,6 +11,9 @@ import { CameraPicture } from './camera-picture';
 import { useCamera } from './use-camera';
 import { closeCameraViewer, useViewedCamera } from './viewer-store';
 
+const ready = { kind: 'primary', glyph: 'refresh' } as const;
+const waiting = { kind: 'secondary', glyph: 'timer-sand' } as const;
+
 /** Busy from a press until the camera answers. The requests that go out by themselves pass in silence. */
 function useRefresh(id: string): { busy: boolean; refresh: () => void } {
   const asking = useSnapshots(cameras => cameras[id]?.asking ?? false);
@@ -51,7 +54,7 @@ function EnlargedCamera({ accessory }: ControlProps): ReactNode {
           <Text type="subtitle" tone="onPicture">{name}</Text>
           <Text tone="onPicture">{joined(status, busy && t('camera.refreshing'))}</Text>
         </View>
-        <DiscButton big kind={busy ? 'secondary' : 'primary'} glyph={busy ? 'timer-sand' : 'refresh'} label={t('camera.refresh')} aria-busy={busy} onPress={refresh} />
+        <DiscButton big {...busy ? waiting : ready} label={t('camera.refresh')} aria-busy={busy} onPress={refresh} />
       </View>
     </View>
   );

@@ -1,55 +1,76 @@
 import type { Wording } from '@/lib/i18n';
 import type { LiveAccessory } from '@/types/accessory';
+import type { Widget } from '@/types/layout';
 import { accessoryTypes } from '@/features/accessories/accessory-types';
 import { attentionOf, isCertain, isSilent, lookOf } from '@/features/accessories/look-of';
 import { estimatedWidth } from '@/lib/fit-words';
-import { displayName } from '@/stores/layout/customization';
+import { useWording } from '@/lib/i18n';
 import { categories } from '@/types/accessory';
 
 export const concerns = ['emergency', 'exposed', 'silent', 'unsure', 'lit'] as const;
 
 export type Concern = (typeof concerns)[number];
 
-/** What an accessory asks of the household, if anything. One whose state is in doubt claims none. */
-export function concernOf(accessory: LiveAccessory, wording: Wording, pictureFailed = false): Concern | undefined {
+function judge(accessory: LiveAccessory): Concern | undefined {
   const attention = attentionOf(accessory);
   if (attention === 'emergency')
     return 'emergency';
-  if (isSilent(accessory) || pictureFailed)
+  if (isSilent(accessory))
     return 'silent';
   const guardsHome = accessoryTypes[accessory.category].section === 'security';
   if (!isCertain(accessory))
     return guardsHome || accessory.updating ? 'unsure' : undefined;
   if (attention)
     return attention === 'lit' ? 'lit' : 'exposed';
-  return guardsHome && lookOf(accessory, wording).security === 'unsure' ? 'unsure' : undefined;
+  return guardsHome && lookOf(accessory, useWording.getState()).security === 'unsure' ? 'unsure' : undefined;
 }
 
-/** "Back Door unlocked". The room goes in front of a name that another accessory has too. */
-function phraseFor(accessory: LiveAccessory, all: LiveAccessory[], wording: Wording): string {
-  const name = displayName(accessory);
-  const shared = all.some(other => other !== accessory && displayName(other) === name);
-  const [state = ''] = lookOf(accessory, wording).status.split(' · ');
-  return [shared && accessory.roomName, name, state.toLowerCase()].filter(Boolean).join(' ');
+// The whole house is asked at each change, and only what changed is a new object.
+const judged = new WeakMap<LiveAccessory, Concern | undefined>();
+
+/** What an accessory asks of the household, if anything. One whose state is in doubt claims none. */
+export function concernOf(accessory: LiveAccessory, pictureFailed = false): Concern | undefined {
+  if (!judged.has(accessory))
+    judged.set(accessory, judge(accessory));
+  return pictureFailed ? 'silent' : judged.get(accessory);
 }
+
+/** What each accessory is called in a phrase. The room goes in front of a name that another has too. */
+export function phraseNames(widgets: Widget[]): Map<string, string> {
+  const named = widgets.flatMap(({ accessoryId, customName, lastKnown }) =>
+    accessoryId && lastKnown ? [{ accessoryId, name: customName || lastKnown.name, room: lastKnown.roomName }] : []);
+  const counts = new Map<string, number>();
+  named.forEach(({ name }) => counts.set(name, (counts.get(name) ?? 0) + 1));
+  return new Map(named.map(({ accessoryId, name, room }) => [accessoryId, counts.get(name) === 1 ? name : `${room} ${name}`.trim()]));
+}
+
+export type StatusWords = { exposed: string[]; counts: string[] };
+
+type Sources = { names: Map<string, string>; wording: Wording; failedCameras: string[] };
 
 /** The status line's words: one phrase for each thing that is unlocked, open or stuck, and the counts. */
-export function statusWords(all: LiveAccessory[], wording: Wording, pictureFailed: (id: string) => boolean): { exposed: string[]; counts: string[] } {
+export function statusWords(accessories: Record<string, LiveAccessory>, { names, wording, failedCameras }: Sources): StatusWords {
   const { t } = wording;
   const by: Record<Concern, LiveAccessory[]> = { emergency: [], exposed: [], silent: [], unsure: [], lit: [] };
-  for (const accessory of all) {
-    const concern = concernOf(accessory, wording, pictureFailed(accessory.id));
+  let missing = false;
+  for (const id of names.keys()) {
+    const accessory = accessories[id];
+    const concern = accessory && concernOf(accessory, failedCameras.includes(id));
+    missing ||= !accessory;
     if (concern)
       by[concern].push(accessory);
   }
 
   // Where not all fit, a lock goes before a garage door, and that before a window.
   by.exposed.sort((a, b) => categories.indexOf(a.category) - categories.indexOf(b.category));
-  const exposed = by.exposed.map(accessory => phraseFor(accessory, all, wording));
+  const exposed = by.exposed.map((accessory) => {
+    const [state = ''] = lookOf(accessory, wording).status.split(' · ');
+    return `${names.get(accessory.id)} ${state.toLowerCase()}`;
+  });
   const counts = (['silent', 'lit'] as const).flatMap(concern => by[concern].length > 0 ? t(`glance.${concern}`, { count: by[concern].length }) : []);
   if (exposed.length + counts.length > 0)
     return { exposed, counts };
-  return { exposed, counts: [t(by.emergency.length > 0 ? 'glance.emergency' : by.unsure.length > 0 ? 'glance.unsure' : 'glance.calm')] };
+  return { exposed, counts: [t(by.emergency.length > 0 ? 'glance.emergency' : by.unsure.length > 0 || missing ? 'glance.unsure' : 'glance.calm')] };
 }
 
 /** As many of the phrases as fit in this width, and at least one. `more` counts the others. */

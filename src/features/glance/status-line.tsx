@@ -1,29 +1,27 @@
 import type { ReactNode } from 'react';
+import type { StatusWords } from './home-status';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Glyph, openSheet, Text, Touchable } from '@/components/ui';
 import { estimatedWidth } from '@/lib/fit-words';
 import { useWording } from '@/lib/i18n';
 import { useWidgets } from '@/stores/layout/widget-store';
 import { useLiveAccessories, useSnapshots } from '@/stores/live';
-import { fitPhrases, statusWords } from './home-status';
+import { fitPhrases, phraseNames, statusWords } from './home-status';
 import { StatusSheet } from './status-sheet';
 
 /** Running text is narrower than the long words that the estimate is made for. */
 const AVERAGE_SIZE = 14;
 const PADDING = 100;
 
-/** The words as one string, so that the line renders only when they change. */
-function useStatusWords(): ReturnType<typeof statusWords> | undefined {
+/** The words pass as one string, so that the line renders only when they change. */
+function useStatusWords(): StatusWords | undefined {
   const wording = useWording();
-  const widgets = useWidgets();
-  const failed = useSnapshots(cameras => Object.keys(cameras).filter(id => cameras[id]?.failed).join('\n'));
-  const words = useLiveAccessories((accessories) => {
-    const placed = widgets.flatMap(({ accessoryId }) => accessories[accessoryId ?? ''] ?? []);
-    const failedIds = new Set(failed.split('\n'));
-    return placed.length > 0 ? JSON.stringify(statusWords(placed, wording, id => failedIds.has(id))) : undefined;
-  });
-  return words === undefined ? undefined : JSON.parse(words);
+  const names = phraseNames(useWidgets());
+  const failedCameras = useSnapshots(useShallow(cameras => Object.keys(cameras).filter(id => cameras[id]?.failed)));
+  const words = useLiveAccessories(accessories => JSON.stringify(statusWords(accessories, { names, wording, failedCameras })));
+  return names.size > 0 ? JSON.parse(words) : undefined;
 }
 
 /** What needs attention under any chip. A tap lists it. */

@@ -45,10 +45,9 @@ function StatusRow({ id, heading }: Line): ReactNode {
 
 /** A row that has been dealt with keeps its place, so that no other slides under the finger. */
 function useLines(): Line[] {
-  const wording = useWording();
   const ids = usePlacedIds();
   const cameras = useSnapshots();
-  const current = useLiveAccessories(useShallow(accessories => ids.map(id => accessories[id] && concernOf(accessories[id], wording, cameras[id]?.failed))));
+  const current = useLiveAccessories(useShallow(accessories => ids.map(id => accessories[id] && concernOf(accessories[id], cameras[id]?.failed))));
   const [listed, setListed] = useState<ReadonlyMap<string, Concern>>(() => new Map());
 
   // Only something more pressing moves a row.

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import type { LayoutChangeEvent, ViewProps } from 'react-native';
-import { View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
+import type { CellProps } from './cell-view';
+import { CellView } from './cell-view';
 
 /**
  * The `CellRendererComponent` for a FlashList whose data can shrink.
  * FlashList 2.0 throws when a cell's layout arrives after its row is gone, as it does under a quickly typed search.
  */
-export function ListCell({ onLayout, ...props }: ViewProps): ReactNode {
+export function ListCell({ onLayout, ...props }: CellProps): ReactNode {
   function measure(event: LayoutChangeEvent): void {
     try {
       onLayout?.(event);
@@ -16,5 +17,5 @@ export function ListCell({ onLayout, ...props }: ViewProps): ReactNode {
         throw error;
     }
   }
-  return <View {...props} onLayout={measure} />;
+  return <CellView {...props} onLayout={measure} />;
 }

@@ -57,7 +57,7 @@ function ToastStack({ toasts }: { toasts: Toast[] }): ReactNode {
         keyboardShouldPersistTaps="always"
         onLayout={event => useFloor.setState({ toasts: event.nativeEvent.layout.height + GAP })}
         className="max-w-full rounded-3xl sm:max-w-140"
-        style={{ maxHeight: height * MAX_SHARE }}
+        style={{ flexGrow: 0, maxHeight: height * MAX_SHARE }}
         contentContainerStyle={{ gap: GAP }}
       >
         {[...toasts].reverse().map(toast => <TimedToast key={toast.key} toast={toast} />)}

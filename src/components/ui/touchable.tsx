@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { GestureResponderEvent, PressableProps } from 'react-native';
 import { Pressable } from 'react-native';
 import { reportActivity } from './touch/activity';
-import { contactOf } from './touch/contact';
+import { contactOf, isByMouse } from './touch/contact';
 import { isTap } from './touch/guard';
 import { useGuardedTouch } from './touch/use-guarded-touch';
 
@@ -23,6 +23,9 @@ export function Touchable({ repeats, onPress, onLongPress, ...props }: Touchable
     const end = contactOf(event);
     if (!end)
       reportActivity('key');
+    // React Native for Web takes the first mouse press after a touch for that touch's echo, and offers it to no view.
+    else if (isByMouse(event) && !peek())
+      claim();
     if (!end || isTap(spend(), end))
       onPress?.(event);
   }

@@ -25,7 +25,7 @@ export async function paceTouches(page: Page) {
       const finger = event.changedTouches?.[0];
       if (event.type === 'touchstart' && finger.force === hasty)
         shift = last + finger.radiusX * 1000 - event.timeStamp;
-      else if (event.type === 'touchstart' || event.type === 'mousedown')
+      else if (event.type === 'touchstart' || (event.type === 'mousedown' && event.detail < 2))
         shift += 1000;
       last = event.timeStamp + shift;
       Object.defineProperty(event, 'timeStamp', { value: last });
@@ -52,10 +52,13 @@ export async function press(page: Page, point, holdMs = 0) {
   await touch(page, 'touchEnd');
 }
 
+/** A point for `press`, whose touch says that it came `gapMs` after the last one. */
+export const following = (point, gapMs: number) => ({ ...point, force: HASTY, radiusX: gapMs / 1000 });
+
 /** A touch that follows the last one by `gapMs`, as in a double tap. */
 export async function tapAgain(page: Page, point, gapMs: number, holdMs = 0) {
   await pause(gapMs);
-  await press(page, { ...point, force: HASTY, radiusX: gapMs / 1000 }, holdMs);
+  await press(page, following(point, gapMs), holdMs);
 }
 
 export async function doubleTap(locator: Locator, gapMs = 150) {

@@ -35,6 +35,7 @@ export function DragArea({ onGrab, onPoint, onCancel, horizontal, children }: Dr
     .runOnJS(true)
     .maxDuration(60_000)
     .maxDistance(8)
+    .onBegin(point => onGrab?.(point))
     .onEnd((point, released) => released && report(point, true));
 
   return (

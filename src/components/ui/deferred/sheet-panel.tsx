@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Frame } from '../sheet/sheet-host';
 import type { StackedSheet } from '../sheet/sheet-store';
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import BottomSheet, { BottomSheetView, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
@@ -34,6 +34,36 @@ function Surface(): ReactNode {
   return <View className="pointer-events-none absolute inset-0 rounded-t-3xl bg-sheet" />;
 }
 
+type MeasuredProps = { hostHeight: number; padding: number; leaving: boolean; children: ReactNode };
+
+/** Gives the sheet its height, and tells the toasts that stand on it. */
+function Measured({ hostHeight, padding, leaving, children }: MeasuredProps): ReactNode {
+  const ref = useRef<View>(null);
+  const { animatedLayoutState } = useBottomSheetInternal();
+  const [height, setHeight] = useState(0);
+
+  // The library would wait for three layout events, each a frame away, before it began to slide.
+  const measureAtOnce = useEffectEvent(() => {
+    const contentHeight = ref.current?.getBoundingClientRect().height;
+    if (contentHeight)
+      animatedLayoutState.set({ ...animatedLayoutState.get(), containerHeight: hostHeight, handleHeight: GRABBER_HEIGHT, contentHeight });
+  });
+  useLayoutEffect(() => measureAtOnce(), []);
+
+  useEffect(() => {
+    if (leaving)
+      return;
+    useFloor.setState({ sheet: height + GRABBER_HEIGHT });
+    return () => useFloor.setState({ sheet: 0 });
+  }, [leaving, height]);
+
+  return (
+    <BottomSheetView onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <View ref={ref} collapsable={false} style={{ paddingBottom: padding }}>{children}</View>
+    </BottomSheetView>
+  );
+}
+
 type Props = { sheets: StackedSheet[]; leaving: boolean; frame: Frame };
 
 export function SheetPanel({ sheets, leaving, frame }: Props): ReactNode {
@@ -43,19 +73,11 @@ export function SheetPanel({ sheets, leaving, frame }: Props): ReactNode {
   const toasts = useFloor(floor => floor.toasts);
   const topKey = sheets.at(-1)?.key ?? -1;
   const { unsaved, wide } = useSheetWishes(wishes => wishes[topKey]) ?? {};
-  const [contentHeight, setContentHeight] = useState(0);
 
   useEffect(() => {
     if (leaving)
       ref.current?.close();
   }, [leaving]);
-
-  useEffect(() => {
-    if (leaving)
-      return;
-    useFloor.setState({ sheet: contentHeight + GRABBER_HEIGHT });
-    return () => useFloor.setState({ sheet: 0 });
-  }, [leaving, contentHeight]);
 
   const bottom = keyboard > 0 ? 0 : insets.bottom;
   const free = frame.height - insets.top - TOP_GAP - keyboard;
@@ -83,13 +105,13 @@ export function SheetPanel({ sheets, leaving, frame }: Props): ReactNode {
           onClose={leaving ? undefined : closeAllSheets}
           style={{ marginHorizontal: margin }}
         >
-          <BottomSheetView style={{ paddingBottom: bottom }} onLayout={event => setContentHeight(event.nativeEvent.layout.height)}>
+          <Measured hostHeight={frame.height - keyboard} padding={bottom} leaving={leaving}>
             {sheets.map(({ key, content }) => (
               <View key={key} collapsable={false} style={{ display: key === topKey ? 'flex' : 'none' }}>
                 <SheetContext value={{ key, showing: key === topKey && !leaving, room }}>{content}</SheetContext>
               </View>
             ))}
-          </BottomSheetView>
+          </Measured>
         </BottomSheet>
       </GestureHandlerRootView>
     </Coverable>

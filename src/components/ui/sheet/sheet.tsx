@@ -18,11 +18,10 @@ type Props = SheetWishes & {
   footer?: ReactNode;
   /** The sheet takes all the room there is, and the content does its own scrolling. */
   fill?: boolean;
-  guarded?: boolean;
   children: ReactNode;
 };
 
-export function Sheet({ title, header, footer, fill, guarded, unsaved = guarded, wide, children }: Props): ReactNode {
+export function Sheet({ title, header, footer, fill, unsaved, wide, children }: Props): ReactNode {
   const { t } = useWording();
   const { key, showing, room } = use(SheetContext);
   const ref = useDialogFocus(closeSheet, showing);

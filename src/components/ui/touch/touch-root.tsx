@@ -5,11 +5,18 @@ import { reportActivity } from './activity';
 import { contactOf } from './contact';
 import { touchGuard } from './guard';
 
-function onStart(event: GestureResponderEvent): boolean {
+function onStart(event: GestureResponderEvent): void {
   const contact = contactOf(event);
   if (contact)
     touchGuard.begin(contact);
   reportActivity('touch');
+}
+
+// A mouse has been seen by now, also where React Native for Web overlooks it.
+function onFinger(event: GestureResponderEvent): boolean {
+  const isMouse = 'type' in event.nativeEvent && event.nativeEvent.type === 'mousedown';
+  if (!isMouse)
+    onStart(event);
   return false;
 }
 
@@ -22,11 +29,12 @@ function onEnd(event: GestureResponderEvent): void {
 
 const onKey = (): void => reportActivity('key');
 
-// React Native's types lack some of these. Only a browser has the last three.
+// React Native's types lack some of these. Only a browser has the last four.
 const listeners = {
-  onStartShouldSetResponderCapture: onStart,
+  onStartShouldSetResponderCapture: onFinger,
   onTouchEndCapture: onEnd,
   onTouchCancelCapture: onEnd,
+  onMouseDown: onStart,
   onMouseUp: onEnd,
   onKeyDownCapture: onKey,
   onWheel: onKey,

@@ -1,6 +1,6 @@
 import type { App } from './app';
-import { demoHomes } from '../../../src/lib/home/stand-in/demo-homes';
 import { device, outlet } from '../../../src/lib/home/stand-in/blueprints';
+import { demoHomes } from '../../../src/lib/home/stand-in/demo-homes';
 import { homeOf, storageKey } from './app';
 
 const [demo] = demoHomes();

@@ -59,6 +59,12 @@ it('drops the second tap on a toggle that has stopped being one', () => {
   expect(tap(tile, 0, 100)).toBe(false);
 });
 
+it('drops a touch that began before its control was there, or enabled', () => {
+  const { guard, controlAt } = setUp();
+  guard.begin({ x: 0, y: 0, time: 0 });
+  expect(guard.claim(controlAt(0)).dropped).toBe(true);
+});
+
 it('counts a tap that follows a miss', () => {
   const { controlAt, tap } = setUp();
   const button = controlAt(5);

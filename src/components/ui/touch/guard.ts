@@ -60,12 +60,13 @@ export class TouchGuard {
     this.coveredAt = this.count;
   }
 
-  /** The touch that has just begun lies on `control`. */
+  /** The latest touch lies on `control`. */
   claim(control: Control): Touch | undefined {
     const { start, decision } = this;
     if (!start || !decision)
       return undefined;
-    const dropped = decision.serial < this.count && !this.mayFollow(decision, control, start);
+    const cameDuringTouch = control.since >= this.count;
+    const dropped = cameDuringTouch || (decision.serial < this.count && !this.mayFollow(decision, control, start));
     if (!dropped)
       this.decision = { serial: this.count, start, control, repeats: control.repeats, place: control.locate() };
     return { start, dropped };

@@ -130,23 +130,51 @@ test('edit mode opens and closes at the place that was showing', async ({ app, b
   await expect(app.tile('300.10')).toBeInViewport({ ratio: 1 });
 });
 
-test('the last of many tiles is dragged to the front, while the grid scrolls by itself', async ({ app, baseURL }) => {
-  const home = variedHome(90);
-  await open(app, baseURL, home);
-  await scrollToEnd(app, '90.10');
-  await edit(app);
-  const from = await pointIn(app.tile('90.10'));
-  const box = await grid(app).boundingBox();
-  const to = { x: box.x + 60, y: box.y + 10 };
+/** Picks the tile up and carries it to a point, where the finger stays. */
+async function carry(app, id: string, to) {
+  const from = await pointIn(app.tile(id));
   await touch(app.page, 'touchStart', from);
   await pause(800);
-  for (let step = 1; step <= 10; step++)
+  for (let step = 1; step <= 10; step++) {
     await touch(app.page, 'touchMove', { x: from.x + (to.x - from.x) * step / 10, y: from.y + (to.y - from.y) * step / 10 });
-  await expect.poll(async () => (await mounted(app)).slice(0, 2), { timeout: 60_000 }).toEqual(['90.10', '1.10']);
+    await pause(50);
+  }
+}
+
+test('the last of many tiles is dragged to the front and back again, while the grid scrolls by itself', async ({ app, baseURL }) => {
+  const home = variedHome(70);
+  await open(app, baseURL, home);
+  await scrollToEnd(app, '70.10');
+  await edit(app);
+  const box = await grid(app).boundingBox();
+  const roomAbove = () => grid(app).evaluate(scroller => scroller.scrollTop);
+  const roomBelow = () => grid(app).evaluate(scroller => scroller.scrollHeight - scroller.clientHeight - scroller.scrollTop);
+
+  await carry(app, '70.10', { x: box.x + 60, y: box.y + 10 });
+  await expect.poll(roomAbove, { timeout: 40_000 }).toBeLessThan(60);
   expect((await mounted(app)).length).toBeLessThanOrEqual(42);
   await touch(app.page, 'touchEnd');
-  await expect.poll(() => storedOrder(app)).toEqual(['90.10', ...idsOf(home).slice(0, -1)]);
+  await expect.poll(() => storedOrder(app)).toEqual(['70.10', ...idsOf(home).slice(0, -1)]);
+
+  await pause(600);
+  await carry(app, '70.10', { x: box.x + box.width - 60, y: box.y + box.height - 10 });
+  await expect.poll(roomBelow, { timeout: 40_000 }).toBeLessThan(100);
+  await touch(app.page, 'touchEnd');
+  await expect.poll(() => storedOrder(app)).toEqual(idsOf(home));
   expect(await app.written()).toEqual([]);
+});
+
+test('the other tiles make way for a dragged one, forwards too, and it lands where it is let go', async ({ app, baseURL }) => {
+  await open(app, baseURL, lampHome(10));
+  await edit(app);
+  const [first, eighth] = [await pointIn(app.tile('1.10')), await pointIn(app.tile('8.10'))];
+  await carry(app, '1.10', eighth);
+  await expect.poll(async () => (await app.tile('2.10').boundingBox()).x).toBeLessThan(first.x);
+  await touch(app.page, 'touchEnd');
+  const expected = [2, 3, 4, 5, 6, 7, 8, 1, 9, 10].map(aid => `${aid}.10`);
+  await expect.poll(() => storedOrder(app)).toEqual(expected);
+  await expect.poll(() => inView(app)).toEqual(expected);
+  expect(await mounted(app)).toEqual(expected);
 });
 
 test('a tile that an arrow moves off the screen is followed', async ({ app, baseURL }) => {

@@ -21,8 +21,9 @@ export function DashboardScreen(): ReactNode {
   const { t } = useWording();
   const widgets = useWidgets();
   const { view, show, setArranging, reset, onPlace } = useDashboardView();
-  // The chip or button answers the tap at once, and the grid follows.
-  const { visit, filter, arranging, startAt } = useDeferredValue(view);
+  // A chip answers the tap at once, and the grid follows. Edit mode can't lag so, since a tile that was still live would act on a touch.
+  const lagging = useDeferredValue(view);
+  const { visit, filter, arranging, startAt } = lagging.arranging === view.arranging ? lagging : view;
   const visible = widgets.filter(widget => isUnder(filter, widget));
   useWatch(widgets.flatMap(widget => widget.accessoryId ?? []));
   useReturnToOverview(reset);
@@ -42,7 +43,7 @@ export function DashboardScreen(): ReactNode {
     <Page wide>
       <HomeHeader>
         {visible.length > 0 && <DiscButton kind="raised" glyph="plus" {...add} />}
-        {view.arranging
+        {arranging
           ? <Button tight kind="primary" label={t('common.done')} onPress={() => setArranging(false)} className="min-w-20" />
           : <DiscButton kind="raised" glyph="pencil-outline" label={t('common.edit')} onPress={() => setArranging(true)} />}
       </HomeHeader>

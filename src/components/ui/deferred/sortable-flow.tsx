@@ -1,26 +1,38 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref, RefObject } from 'react';
 import type { NativeScrollEvent } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import type { SortStrategyFactory } from 'react-native-sortables';
 import type { Point } from './drag-area';
-import { Children, createContext, isValidElement, use, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { Children, createContext, use, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, { useCommonValuesContext } from 'react-native-sortables';
 import { scheduleOnRN } from 'react-native-worklets';
 
-type Report = (key: string, corner: Point) => void;
+/** What the flow and the strategy inside its Sortable give each other. */
+type Link = {
+  report: (key: string, corner: Point) => void;
+  orderRef: RefObject<SharedValue<string[]> | undefined>;
+};
 
-const ReportContext = createContext<Report>(() => {});
+const LinkContext = createContext<Link>({ report: () => {}, orderRef: { current: undefined } });
 
 // Sortable holds only a part of the items, so it leaves their order to the owner of them all, and reports where the dragged one is.
 const useReportingStrategy: SortStrategyFactory = () => {
-  const report = use(ReportContext);
+  const { report, orderRef } = use(LinkContext);
+  const { indexToKey } = useCommonValuesContext();
+  useImperativeHandle(orderRef, () => indexToKey, [indexToKey]);
   return ({ activeKey, position, dimensions }) => {
     'worklet';
     scheduleOnRN(report, activeKey, { x: position.x - dimensions.width / 2, y: position.y - dimensions.height / 2 });
     return null;
   };
 };
+
+function sortableKeysOf(elements: ReactElement[]): string[] {
+  // eslint-disable-next-line react/no-children-to-array -- Sortable's keys are the ones that this gives.
+  return Children.toArray(elements).map(child => String((child as ReactElement).key));
+}
 
 export type SortableFlowHandle = {
   /** Scrolls just far enough to show this stretch of the content. */
@@ -33,6 +45,8 @@ type Props<T> = {
   /** The items to mount: whole rows, the first of which lies at `itemsTop`. */
   items: T[];
   itemsTop: number;
+  /** The item that `onDrag` has named, until `onDrop`. */
+  dragged: T | undefined;
   /** The height of all rows, mounted or not. */
   contentHeight: number;
   startOffset: number;
@@ -46,10 +60,11 @@ type Props<T> = {
 
 /** A scrolling, wrapping row of items of any width, which are dragged by their `DragHandle`. It scrolls by itself at its edges. */
 export function SortableFlow<T>(props: Props<T>): ReactNode {
-  const { ref, testID, items, itemsTop, contentHeight, gap, renderItem, onScroll, onDrag, onDrop } = props;
+  const { ref, testID, items, itemsTop, dragged, contentHeight, gap, renderItem, onScroll, onDrag, onDrop } = props;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const viewportRef = useRef({ top: 0, height: 0 });
-  const children = items.map(renderItem);
+  const elements = items.map(renderItem);
+  const keys = sortableKeysOf(elements);
 
   const [startOffset] = useState(props.startOffset);
   useEffect(() => scrollRef.current?.scrollTo({ y: startOffset, animated: false }), [scrollRef, startOffset]);
@@ -62,16 +77,22 @@ export function SortableFlow<T>(props: Props<T>): ReactNode {
   }));
 
   // The worklet keeps the first function that it is given, so that one calls the latest.
-  const latestRef = useRef<Report>(undefined);
-  const [report] = useState((): Report => (key, corner) => latestRef.current?.(key, corner));
+  const reportRef = useRef<Link['report']>(undefined);
+  const orderRef = useRef<SharedValue<string[]>>(undefined);
+  const [link] = useState((): Link => ({ report: (key, corner) => reportRef.current?.(key, corner), orderRef }));
   useLayoutEffect(() => {
-    latestRef.current = (key, corner) => {
-      // eslint-disable-next-line react/no-children-to-array -- Sortable's keys are the ones that this gives.
-      const item = items[Children.toArray(children).findIndex(child => isValidElement(child) && child.key === key)];
+    reportRef.current = (key, corner) => {
+      const item = items[keys.indexOf(key)];
       if (item !== undefined)
         onDrag(item, corner);
     };
   });
+
+  // A view that is moved among its siblings loses the finger. So the dragged one stays the first child, which React never moves,
+  // and Sortable is told the true order just after it has taken that of its children.
+  const held = elements.filter((_, index) => items[index] === dragged);
+  const children = [...held, ...elements.filter(element => !held.includes(element))];
+  useEffect(() => orderRef.current?.set(keys));
 
   return (
     <GestureHandlerRootView>
@@ -86,7 +107,7 @@ export function SortableFlow<T>(props: Props<T>): ReactNode {
           onScroll(nativeEvent);
         }}
       >
-        <ReportContext value={report}>
+        <LinkContext value={link}>
           <Sortable.Flex
             customHandle
             gap={gap}
@@ -103,7 +124,7 @@ export function SortableFlow<T>(props: Props<T>): ReactNode {
           >
             {children}
           </Sortable.Flex>
-        </ReportContext>
+        </LinkContext>
       </Animated.ScrollView>
     </GestureHandlerRootView>
   );

@@ -16,10 +16,13 @@ import { useArrangeLayout } from '../use-arrange-layout';
 import { TILE_GAP, useColumns } from '../use-columns';
 import { ArrangeTile } from './arrange-tile';
 
+/** The mounted rows are chosen again after each scroll of this many points. */
+const SCROLL_STEP = 128;
+
 /** The dragged widget, and the index at which it would land. */
 type Drag = { id: string; index: number };
 
-/** The grid in edit mode. Sortable is slow to mount, so it holds only the rows on the screen and one beyond each edge. */
+/** The grid in edit mode. Sortable is slow to mount, so it holds only the rows on and next to the screen. */
 export function ArrangeGrid({ widgets, startAt, onPlace }: GridProps): ReactNode {
   const { t } = useWording();
   const parts = useDeferredParts();
@@ -36,18 +39,19 @@ export function ArrangeGrid({ widgets, startAt, onPlace }: GridProps): ReactNode
   const { rows, topOf, rowAt } = layOut(ordered);
 
   const startOffset = topOf(rowOf(rows, startAt));
-  const [scrolledRow, setScrolledRow] = useState(() => rowAt(startOffset));
+  const [scrolled, setScrolled] = useState(startOffset);
   // The last rows can't be scrolled to the top.
-  const topRow = Math.min(scrolledRow, rowAt(topOf(rows.length) - windowHeight));
+  const offset = Math.min(scrolled, Math.max(0, topOf(rows.length) - windowHeight));
+  const topRow = rowAt(offset);
   // A dragged tile that left Sortable would be dropped.
   const keptRow = drag ? rowOf(rows, drag.id) : topRow;
   const firstRow = Math.max(0, Math.min(topRow - 1, keptRow));
-  const lastRow = Math.max(rowAt(topOf(topRow + 1) + windowHeight), keptRow);
+  const lastRow = Math.max(rowAt(offset + SCROLL_STEP + windowHeight), keptRow);
 
   function onScroll(event: NativeScrollEvent): void {
     const { y } = event.contentOffset;
     const row = rowAt(y);
-    setScrolledRow(row);
+    setScrolled(y - y % SCROLL_STEP);
     onPlace(placeOf(event, rows, rowAt(y + (topOf(row + 1) - topOf(row)) / 2)));
   }
 
@@ -118,6 +122,7 @@ export function ArrangeGrid({ widgets, startAt, onPlace }: GridProps): ReactNode
         testID="tile-grid"
         items={mounted.flat()}
         itemsTop={topOf(firstRow)}
+        dragged={ordered.find(({ id }) => id === drag?.id)}
         contentHeight={topOf(rows.length) - TILE_GAP + bottom}
         startOffset={startOffset}
         gap={TILE_GAP}

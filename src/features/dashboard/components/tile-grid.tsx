@@ -7,7 +7,7 @@ import type { Widget } from '@/types/layout';
 import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { usePageMetrics } from '@/components/ui';
-import { CellView } from '@/lib/cell-view';
+import { ListCell } from '@/lib/list-cell';
 import { packRows, rowOf, spanOf } from '../rows';
 import { placeOf } from '../scroll-place';
 import { TILE_GAP, useColumns } from '../use-columns';
@@ -22,7 +22,7 @@ const keepOffset = { disabled: true };
 const rowLayout = { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP } as const;
 
 function Row({ style, ...props }: CellProps): ReactNode {
-  return <CellView {...props} style={[style, rowLayout]} />;
+  return <ListCell {...props} style={[style, rowLayout]} />;
 }
 
 /** The live tiles. Only the rows on and near the screen are mounted, so a large house costs what a small one does. */

@@ -35,17 +35,13 @@ const unit = {
   setupFiles: ['<rootDir>/tests/support/jest-setup.ts'],
 };
 
-const SCRIPTS = '\\.[jt]sx?$';
-const [, expoBabel] = expo.transform[SCRIPTS];
-const babel = { ...expoBabel, caller: { ...expoBabel.caller, engine: 'hermes' } };
 const support = '<rootDir>/tests/ios/support/jest';
+const [, expoBabel] = expo.transform['\\.[jt]sx?$'];
 
-// The app's own code is compiled as for a release: by React Compiler too.
-const appBabel = {
-  ...babel,
-  caller: { ...babel.caller, supportsReactCompiler: true },
-  plugins: [require.resolve('./tests/ios/support/jest/import-as-require.cjs')],
-};
+function asInTheBundle(caller) {
+  const presets = [require.resolve('./tests/ios/support/jest/babel-preset.cjs')];
+  return ['babel-jest', { ...expoBabel, presets, caller: { ...expoBabel.caller, engine: 'hermes', ...caller } }];
+}
 
 const ios = {
   ...expo,
@@ -57,7 +53,11 @@ const ios = {
   resolver: `${support}/resolver.cjs`,
   setupFilesAfterEnv: [`${support}/setup.ts`],
   moduleNameMapper: { '/global\\.css$': STYLESHEET, ...shared.moduleNameMapper },
-  transform: { '^(?!.*node_modules).*/src/.*\\.tsx?$': ['babel-jest', appBabel], ...expo.transform, [SCRIPTS]: ['babel-jest', babel] },
+  transform: {
+    '/node_modules/.*\\.[jt]sx?$': asInTheBundle({ isNodeModule: true }),
+    '/src/(?!.*/tests/).*\\.tsx?$': asInTheBundle({ supportsReactCompiler: true }),
+    ...expo.transform,
+  },
 };
 
 module.exports = { projects: [unit, ios] };

@@ -5,6 +5,8 @@ import { installNativeSide } from '../native-side';
 fc.configureGlobal({ seed: 20270106 });
 // The first launch of a cold run compiles React Native.
 jest.setTimeout(300_000);
+// React records a stack for every element, and jest's are a hundred frames deep.
+Error.stackTraceLimit = 12;
 
 // The presets replace these, but none needs a native binary once the shadow tree and the system are played.
 for (const module of [

@@ -8,7 +8,8 @@ async function audit(app, screen: string) {
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect.soft(serious.flatMap(({ id, nodes }) => nodes.slice(0, 2).map(({ html }) => `${id}: ${html.slice(0, 200)}`)), screen).toEqual([]);
 
-  const small = await app.page.locator('button, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=slider]').filter({ visible: true }).evaluateAll(targets =>
+  const controls = app.page.locator('button, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=slider]').filter({ visible: true });
+  const small = await controls.evaluateAll(targets =>
     targets.filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44).map(target => target.ariaLabel ?? target.textContent));
   expect.soft(small, `${screen}: targets under 44`).toEqual([]);
 }

@@ -1,7 +1,10 @@
 import { device, light, lock, outlet } from '@/lib/home/stand-in/blueprints';
 import { App, pass } from './support/app';
 
-const many = (count: number, name: string, blueprint) => Array.from({ length: count }, (_, index) => device(index + 1, `${name} ${index + 1}`, 'Hall', blueprint()));
+function many(count: number, name: string, blueprint) {
+  return Array.from({ length: count }, (_, index) => device(index + 1, `${name} ${index + 1}`, 'Hall', blueprint()));
+}
+
 const sockets = (count: number) => many(count, 'Socket', outlet);
 
 async function tapInTurn(app: App, points, gapMs: number) {

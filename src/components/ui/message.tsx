@@ -27,9 +27,9 @@ export function Message({ glyph, title, text, action, children }: Props): ReactN
 /** A notice above a screen's content, which stays until it is dealt with. */
 export function Banner({ text, action }: { text: string; action: Action }): ReactNode {
   return (
-    <View role="status" className="mb-3 flex-row items-center gap-3 rounded-2xl bg-tile py-2 pr-2 pl-4">
+    <View role="status" className="mb-3 flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl bg-tile py-2 pr-2 pl-4">
       <Glyph name="alert-circle-outline" tone="danger" />
-      <Text className="flex-1">{text}</Text>
+      <Text className="w-44 grow">{text}</Text>
       <Button kind="link" {...action} />
     </View>
   );

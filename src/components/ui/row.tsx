@@ -22,13 +22,15 @@ export type RowProps = Omit<TouchableProps, 'children' | 'role'> & {
   trailing?: ReactNode;
 };
 
-export function Row({ title, icon, detail, detailTone = 'muted', role = 'button', checked = false, accessory, trailing, testID, ...props }: RowProps): ReactNode {
+export function Row(rowProps: RowProps): ReactNode {
+  const { title, icon, detail, detailTone = 'muted', role = 'button', checked = false, accessory, trailing, testID, ...props } = rowProps;
   const Mark = role === 'switch' ? SwitchMark : CheckMark;
   const Area = props.onPress ? Touchable : View;
   const touch = props.onPress && { role, 'aria-checked': role === 'button' ? undefined : checked, ...props };
+  const sides = trailing ? 'pl-4 pr-1' : 'px-4';
   return (
     <View testID={testID} className="flex-row items-center">
-      <Area {...touch as object} className={`min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-4 ${trailing ? 'pr-1' : 'pr-4'} ${touch ? 'active:opacity-60' : ''}`}>
+      <Area {...touch as object} className={`min-h-16 flex-1 flex-row items-center gap-3 py-2 ${sides} ${touch ? 'active:opacity-60' : ''}`}>
         {icon && <IconSquare small {...icon} />}
         <View className="flex-1">
           {/* Never cut short: names often differ only in their last word. */}

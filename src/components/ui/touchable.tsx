@@ -44,5 +44,14 @@ export function Touchable({ repeats, onPress, onLongPress, ...props }: Touchable
       press(event);
   }
 
-  return <Pressable {...props} ref={ref} onStartShouldSetResponderCapture={claim} onPress={press} onLongPress={onLongPress && hold} onTouchEnd={forestallClick} />;
+  return (
+    <Pressable
+      {...props}
+      ref={ref}
+      onStartShouldSetResponderCapture={claim}
+      onPress={press}
+      onLongPress={onLongPress && hold}
+      onTouchEnd={forestallClick}
+    />
+  );
 }

@@ -39,8 +39,9 @@ export function WashedView({ wash, testID, subject = testID, className = '', sty
 
   const { fading, from } = shown;
   const background = /(?:^|\s)bg-/.test(className) ? '' : 'bg-tile';
+  const atRest = wash && !fading ? washStyle(wash) : undefined;
   return (
-    <View {...props} testID={testID} className={`${background} ${fading ? 'overflow-hidden' : ''} ${className}`} style={[style, wash && !fading ? washStyle(wash) : undefined]}>
+    <View {...props} testID={testID} className={`${background} ${fading ? 'overflow-hidden' : ''} ${className}`} style={[style, atRest]}>
       {fading ? <Fade from={from} opacity={wash ? 1 : 0} style={washStyle(fading)} /> : null}
       {children}
     </View>

@@ -123,7 +123,8 @@ export class App {
   async record(id: string) {
     const seen = await this.tile(id).evaluateHandle((tile) => {
       const texts = [];
-      new MutationObserver(() => texts.at(-1) === tile.textContent || texts.push(tile.textContent)).observe(tile, { subtree: true, childList: true, characterData: true });
+      const note = () => texts.at(-1) === tile.textContent || texts.push(tile.textContent);
+      new MutationObserver(note).observe(tile, { subtree: true, childList: true, characterData: true });
       return texts;
     });
     return async (): Promise<string[]> => (await seen.jsonValue()).map(text => text.replace(/\p{Co}/gu, ''));

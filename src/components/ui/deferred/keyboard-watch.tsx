@@ -16,8 +16,11 @@ export function KeyboardWatch(): ReactNode {
   const [top, setTop] = useState<number>();
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardWillShow', event => setTop(event.endCoordinates.screenY));
-    return () => subscription.remove();
+    const subscriptions = [
+      Keyboard.addListener('keyboardWillShow', event => setTop(event.endCoordinates.screenY)),
+      Keyboard.addListener('keyboardWillHide', () => setTop(Infinity)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
 
   const covered = top === undefined ? height : clamp(window.height - top, 0, height);

@@ -23,9 +23,11 @@ export async function paceTouches(page: Page) {
     let last = 0;
     function restamp(event) {
       const finger = event.changedTouches?.[0];
+      // Neither the second of a double click, nor one that the browser makes up after a touch.
+      const isNewClick = event.type === 'mousedown' && event.detail < 2 && !event.sourceCapabilities?.firesTouchEvents;
       if (event.type === 'touchstart' && finger.force === hasty)
         shift = last + finger.radiusX * 1000 - event.timeStamp;
-      else if (event.type === 'touchstart' || (event.type === 'mousedown' && event.detail < 2))
+      else if (event.type === 'touchstart' || isNewClick)
         shift += 1000;
       last = event.timeStamp + shift;
       Object.defineProperty(event, 'timeStamp', { value: last });

@@ -5,7 +5,7 @@ import type { GridProps } from '../scroll-place';
 import type { CellProps } from '@/lib/cell-view';
 import type { Widget } from '@/types/layout';
 import { FlashList } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { usePageMetrics } from '@/components/ui';
 import { ListCell } from '@/lib/list-cell';
 import { packRows, rowOf, spanOf } from '../rows';
@@ -15,6 +15,9 @@ import { WidgetTile } from './widget-tile';
 
 /** Twice this is drawn beyond the screen, most of it ahead of a scroll. */
 const DRAW_DISTANCE = 250;
+
+/** The rows beyond the screen wait this long, so that they hold up neither the first screenful nor a quick second chip. */
+const DRAW_BEYOND_AFTER_MS = 150;
 
 // FlashList would otherwise draw and measure the first screenful two rows at a time.
 const wholeScreenAtOnce = { initialDrawBatchSize: 12 };
@@ -32,6 +35,11 @@ export function TileGrid({ widgets, startAt, onPlace }: GridProps): ReactNode {
   const { bottom } = usePageMetrics();
   const rows = packRows(widgets, count);
   const [startRow] = useState(() => rowOf(rows, startAt));
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(setDrawDistance, DRAW_BEYOND_AFTER_MS, DRAW_DISTANCE);
+    return () => clearTimeout(timer);
+  }, []);
 
   // Rows are reused, but tiles are keyed: none inherits another's touch, fading colour or running scene.
   function renderRow({ item }: { item: Widget[] }): ReactElement {
@@ -54,7 +62,7 @@ export function TileGrid({ widgets, startAt, onPlace }: GridProps): ReactNode {
       CellRendererComponent={Row}
       initialScrollIndex={startRow > 0 ? startRow : undefined}
       overrideProps={wholeScreenAtOnce}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       maxItemsInRecyclePool={0}
       maintainVisibleContentPosition={keepOffset}
       onScroll={onScroll}

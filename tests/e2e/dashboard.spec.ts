@@ -30,7 +30,7 @@ test('acceptance 3: with three scenes picked, a fourth is disabled', async ({ ap
   await expect(app.page.getByRole('checkbox', { name: 'Four' })).toBeEnabled();
 });
 
-test('a scene shows that it ran, failed or was removed, and its devices are read again', async ({ app }) => {
+test('a scene shows that it ran, ran in part or was removed, and its devices are read again', async ({ app }) => {
   await app.dashboard(abcd, { scenes });
   await pickScenes(app, 'One', 'Two');
   await app.finish('Save');
@@ -40,8 +40,8 @@ test('a scene shows that it ran, failed or was removed, and its devices are read
 
   await app.standIn.behave(1, { fail: true });
   await app.tap('Two');
-  await expect(app.button('Two · Failed')).toBeVisible();
-  await expect(app.toast).toHaveText('Couldn\'t run Two');
+  await expect(app.button('Two · Ran in part')).toBeVisible();
+  await expect(app.toast).toHaveText('Two may have run only in part. Check its devices.');
   await app.standIn.setHomes([homeOf(abcd, scenes.slice(1))]);
   await expect(app.widget('scenes')).toContainText('Removed');
 });

@@ -6,7 +6,11 @@ import { devtools, pause, pointIn, touch } from './support/touch';
 const idsOf = home => home.map(({ aid }) => `${aid}.10`);
 const grid = app => app.page.getByTestId('tile-grid');
 const mounted = app => app.page.getByTestId(/^tile:/).evaluateAll(tiles => tiles.map(tile => tile.dataset.testid.slice(5)));
-const storedOrder = async app => JSON.parse(await app.stored('home/home/widgets')).data.sort((a, b) => a.sortIndex - b.sortIndex).flatMap(widget => widget.accessoryId ?? []);
+
+async function storedOrder(app) {
+  const { data: widgets } = JSON.parse(await app.stored('home/home/widgets'));
+  return widgets.sort((a, b) => a.sortIndex - b.sortIndex).flatMap(widget => widget.accessoryId ?? []);
+}
 
 /** Starts on a dashboard that has a widget for each of `shown`, and a clock. */
 async function open(app, baseURL, home, shown = home) {
@@ -206,19 +210,21 @@ test('a widget added to a long dashboard is brought into view', async ({ app, ba
   await expect.poll(async () => (await inView(app)).length).toBeGreaterThan(18);
 });
 
-test('a widget that is added without a pin is shown under its chip', async ({ app, baseURL }) => {
+test('a widget that is added without a pin is shown under its chip, which a narrow window scrolls to', async ({ app, baseURL }) => {
   const home = lampHome(200);
   await open(app, baseURL, home, home.slice(0, -1));
+  await app.page.setViewportSize({ width: 375, height: 820 });
   await app.tap('Add widget');
   await app.choose('checkbox', /Switch 200/);
   await app.choose('switch', 'Pin to Overview');
   await app.finish('Add 1');
   await expect(app.page.getByRole('tab', { name: 'Switches' })).toHaveAttribute('aria-selected', 'true');
+  await expect(app.page.getByRole('tab', { name: 'Switches' })).toBeInViewport({ ratio: 1 });
   await expect(app.tile('200.10')).toBeInViewport({ ratio: 1 });
 });
 
 for (const arranging of [false, true]) {
-  test(`the grid keeps its tiles and its place beneath Settings, and survives a rotation there${arranging ? ', in edit mode' : ''}`, async ({ app, baseURL }) => {
+  test(`the grid keeps its place beneath Settings, and survives a rotation there${arranging ? ', in edit mode' : ''}`, async ({ app, baseURL }) => {
     await open(app, baseURL, lampHome(200));
     if (arranging)
       await edit(app);

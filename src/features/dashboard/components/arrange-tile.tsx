@@ -45,8 +45,22 @@ export const ArrangeTile = memo(({ Handle, widget, width, height, first, last, o
           <WidgetTile widget={widget} width={width} />
         </View>
       </Handle>
-      <DiscButton kind="link" glyph="arrow-left" label={t('arrange.earlier', { name })} disabled={first} onPress={() => onStep(id, -1)} className="absolute top-0 left-1" />
-      <DiscButton kind="link" glyph="arrow-right" label={t('arrange.later', { name })} disabled={last} onPress={() => onStep(id, 1)} className="absolute top-0 right-1" />
+      <DiscButton
+        kind="link"
+        glyph="arrow-left"
+        label={t('arrange.earlier', { name })}
+        disabled={first}
+        onPress={() => onStep(id, -1)}
+        className="absolute top-0 left-1"
+      />
+      <DiscButton
+        kind="link"
+        glyph="arrow-right"
+        label={t('arrange.later', { name })}
+        disabled={last}
+        onPress={() => onStep(id, 1)}
+        className="absolute top-0 right-1"
+      />
       {removed && (
         <Button
           tight

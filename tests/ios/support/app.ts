@@ -16,6 +16,8 @@ type Name = string | RegExp;
 
 /** Long enough that a touch is a decision of its own, and that a sheet has come or gone. */
 const PAUSE_MS = 800;
+/** Long enough that a list has mounted its new rows and put them in place. */
+const SCROLL_MS = 400;
 const TAP_MS = 40;
 const HOLD_MS = 600;
 const DRAG_STEPS = 5;
@@ -152,7 +154,7 @@ export class App {
   async scrollBy(view: View, distance: number) {
     const scroller = view.ancestry.find(({ isScroller }) => isScroller);
     const moved = this.process.scrollTo(scroller, { ...scroller.scrolled, y: scroller.scrolled.y + distance });
-    await pass(100);
+    await pass(SCROLL_MS);
     return moved;
   }
 
@@ -163,7 +165,9 @@ export class App {
   }
 
   /** Scrolls to the view if need be, and gives its centre. Fails if a finger there would land on something else. */
-  async reveal(view: View): Promise<Point> {
+  async reveal(target: View): Promise<Point> {
+    const { role, name } = target;
+    let view = target;
     const isHit = () => this.viewAt(view.centre)?.ancestry.includes(view);
     for (const scroller of view.ancestry.filter(({ isScroller }) => isScroller)) {
       if (isHit())
@@ -171,7 +175,10 @@ export class App {
       const { frame, centre, scrolled } = scroller;
       const middle = (frame.y + Math.min(frame.y + frame.height, this.keyboard.floor)) / 2;
       this.process.scrollTo(scroller, { x: scrolled.x + view.centre.x - centre.x, y: scrolled.y + view.centre.y - middle });
-      await pass(100);
+      await pass(SCROLL_MS);
+      // A list may have dropped the view as it scrolled, or reused it for another row.
+      if (role && (!view.yoga || view.name !== name))
+        view = this.find(role, name);
     }
     if (!isHit()) {
       const cover = this.viewAt(view.centre)?.toJSON() ?? 'the keyboard, or nothing';

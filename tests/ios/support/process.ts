@@ -2,12 +2,11 @@ import type { System } from './system';
 import type { Point, View } from './view';
 import type { HomeDriver } from '@/lib/home/driver';
 import { bridgeOver } from './bridge';
+import { installFrames } from './frames';
 import { createGestures } from './gestures';
 import { createKeyboard } from './keyboard';
 import { running } from './native-side';
 import { createShadowTree, ROOT_TAG } from './shadow-tree';
-
-const FRAME_MS = 16;
 
 /** Loads a module of the running app, such as `@/components/ui`. A plain import would get another copy. */
 export const fromApp = (name: string) => jest.requireActual(name);
@@ -27,7 +26,8 @@ export function startProcess(system: System, homeKit: HomeDriver, missingClasses
   const emit = (name: string, payload: unknown) => fromApp('react-native').DeviceEventEmitter.emit(name, payload);
   const gestures = createGestures(emit);
   const { bridge, stop: stopBridge } = bridgeOver(homeKit);
-  const tree = createShadowTree({ size: () => ({ ...system.window, fontScale: system.fontScale }), onCommand, onMount, onUnmount, onVoiceOverFocus });
+  const size = () => ({ ...system.window, fontScale: system.fontScale });
+  const tree = createShadowTree({ size, onChange: installFrames(), onCommand, onMount, onUnmount, onVoiceOverFocus });
   const keyboard = createKeyboard({ system, emit, send: tree.send });
 
   function scrollTo(scroller: View, { x, y }: Point) {
@@ -74,10 +74,6 @@ export function startProcess(system: System, homeKit: HomeDriver, missingClasses
   running.modules = { NativeDOMCxx: tree.dom, KeyboardController: keyboard.controllerModule, RNGestureHandlerModule: gestures.module };
   globalThis.expo.modules.HomeKitDriver = bridge;
   Object.assign(globalThis, { nativeFabricUIManager: tree.uiManager });
-  // Worklets would put a frame of no length in its place, and animations would cost a thousand frames a second.
-  const nextFrame = (callback: (time: number) => void) => setTimeout(() => callback(performance.now()), FRAME_MS);
-  Object.defineProperty(globalThis, 'requestAnimationFrame', { configurable: true, get: () => nextFrame, set() {} });
-  Object.assign(globalThis, { cancelAnimationFrame: clearTimeout });
 
   // Last, because it wakes Expo's lazy globals, which load parts of React Native and so read the device.
   jest.resetModules();
@@ -90,6 +86,9 @@ export function startProcess(system: System, homeKit: HomeDriver, missingClasses
   /** As when iOS ends the app: nothing of it runs again, and it gets no last word. */
   function kill() {
     stopBridge();
+    // Reanimated keeps these in the global scope, where the next launch would find them.
+    delete globalThis.__mapperRegistry;
+    delete globalThis.__mapperRun;
     const now = Date.now();
     jest.clearAllTimers();
     jest.setSystemTime(now);

@@ -11,6 +11,7 @@ type Fiber = { type?: { name?: string }; return?: Fiber };
 
 type Host = {
   size: () => { width: number; height: number; fontScale: number };
+  onChange: () => void;
   onCommand: (view: View, name: string, args: unknown[]) => void;
   onMount: (view: View) => void;
   onUnmount: (view: View) => void;
@@ -63,6 +64,7 @@ export function createShadowTree(host: Host) {
   }
 
   function invalidate() {
+    host.onChange();
     layoutIsDue = true;
     if (!reportIsDue)
       setImmediate(reportLayouts);

@@ -48,6 +48,14 @@ for (const gapMs of [100, 400]) {
       await expectNothingSent(app);
     });
 
+    test('take one step of onboarding each', async ({ app }) => {
+      await app.launch();
+      await doubleTap(app.button('Continue'), gapMs);
+      await doubleTap(app.button('Lake Cabin'), gapMs);
+      await expect(app.text('Your dashboard is empty')).toBeVisible();
+      await expect(app.sheet).toHaveCount(0);
+    });
+
     test('act once on the bin, Unpin and a move arrow', async ({ app }) => {
       await app.dashboard(sockets(5));
       await app.tap('Edit');

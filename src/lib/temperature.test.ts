@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { setpointLimits } from './home/limits';
 import { formatDegrees, stepSetpoint } from './temperature';
 
-it('case 4: every whole °F from 50 to 90 survives the round trip, one degree a press', () => {
+it('every whole °F from 50 to 90 survives the round trip, one degree a press', () => {
   const grid = setpointLimits(5, 38, 0.5);
   for (const direction of [1, -1]) {
     let celsius = direction > 0 ? 10 : 32;

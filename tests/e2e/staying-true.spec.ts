@@ -8,7 +8,7 @@ const lamp = (aid, name = `Lamp ${aid}`) => device(aid, name, 'Lounge', light())
 const lamps = count => Array.from({ length: count }, (_, index) => lamp(index + 1));
 const everythingStored = app => app.page.evaluate(() => ({ ...localStorage }));
 
-test('case 12: changes missed in the background are read on return', async ({ app }) => {
+test('changes missed in the background are read on return', async ({ app }) => {
   await app.dashboard([lamp(1), device(2, 'Door', 'Hall', lock())]);
   await app.shows('2.10', 'Locked');
   const seen = await app.record('2.10');
@@ -22,7 +22,7 @@ test('case 12: changes missed in the background are read on return', async ({ ap
   expect(await app.written()).toEqual([]);
 });
 
-test('case 13: a hub that drops and returns is read and subscribed to again', async ({ app }) => {
+test('a hub that drops and returns is read and subscribed to again', async ({ app }) => {
   await app.dashboard([device(1, 'Blind', 'Study', curtain({ position: 30 }))]);
   await expect.poll(app.standIn.subscriptions).toEqual(['1.11', '1.12', '1.13']);
   const seen = await app.record('1.10');
@@ -48,7 +48,7 @@ test('a widget under another chip stays true, and lapsed subscriptions return in
   await app.shows('1.10', 'On');
 });
 
-test('case 14: homes that come and go change nothing that the tablet stored', async ({ app }) => {
+test('homes that come and go change nothing that the tablet stored', async ({ app }) => {
   const all = lamps(46);
   await app.dashboard(all);
   const before = await everythingStored(app);
@@ -69,7 +69,7 @@ test('case 14: homes that come and go change nothing that the tablet stored', as
 test.describe('on the phone', () => {
   test.use(phone);
 
-  test('case 14: a group outlasts its missing members, until the notice is acknowledged', async ({ app }) => {
+  test('a group outlasts its missing members, until the notice is acknowledged', async ({ app }) => {
     await app.enter(lamps(2));
     await app.tap('New group');
     await app.field('Name').fill('Both');
@@ -93,7 +93,7 @@ test.describe('on the phone', () => {
   });
 });
 
-test('case 15: Reconnect keeps the name, icon, pin and place', async ({ app }) => {
+test('Reconnect keeps the name, icon, pin and place', async ({ app }) => {
   await app.dashboard(lamps(3));
   await app.customize('2.10', { name: 'Reading', icon: 'Sofa' });
   const icon = await app.tile('2.10').getByTestId('icon').textContent();
@@ -122,7 +122,7 @@ for (const [fault, damage, notice] of [
   ['cut short', text => text.slice(0, -40), /couldn't be read/],
   ['from a newer version', text => text.replace('"version":1', '"version":2'), /newer version/],
 ] as const) {
-  test(`case 16: a layout that is ${fault} is reported and never overwritten`, async ({ app }) => {
+  test(`a layout that is ${fault} is reported and never overwritten`, async ({ app }) => {
     await app.dashboard(lamps(2));
     const damaged = damage(await app.stored(WIDGETS));
     await app.store(WIDGETS, damaged);
@@ -135,7 +135,7 @@ for (const [fault, damage, notice] of [
   });
 }
 
-test('case 16: an invalid widget and an unknown icon cost nothing else, and stay stored', async ({ app }) => {
+test('an invalid widget and an unknown icon cost nothing else, and stay stored', async ({ app }) => {
   await app.dashboard(lamps(3));
   const layout = JSON.parse(await app.stored(WIDGETS));
   layout.data[0].pinned = 'yes';

@@ -90,7 +90,7 @@ async function expectEveryTileTrue(app: App, home) {
     }).toPass();
     if (kindOf(entry) === 'Camera') {
       await tile.scrollIntoViewIfNeeded();
-      await expect(tile).toHaveText(/Camera\s\d+\d\d:\d\d:\d\d$/);
+      await expect(tile).toHaveText(/Camera\s\d{5}:\d\d:\d\d$/);
       continue;
     }
     const [first, second] = await Promise.all([11, 12].map(iid => app.standIn.get(aid, iid).catch(() => undefined)));

@@ -12,7 +12,7 @@ const widget = (accessoryId, name) => ({ id: accessoryId, kind: 'accessory', acc
 beforeEach(() => enterHome([device(1, 'Lamp', 'Hall', light({ brightness: 40 })), device(2, 'Fan', 'Hall', fan())]));
 afterEach(() => jest.restoreAllMocks());
 
-it('VoiceOver hears the name and state, and has an action that opens the details', async () => {
+it('tells VoiceOver the name and state, and has an action that opens the details', async () => {
   render(<WidgetTile widget={widget('1.10', 'Sofa Lamp')} width={172} />);
   fireEvent.press(screen.getByRole('button', { name: 'Sofa Lamp, off' }));
   const tile = screen.getByRole('button', { name: 'Sofa Lamp, on, 40 percent' });

@@ -27,7 +27,7 @@ const apiReasons = {
 const config: ExpoConfig = {
   name: 'Homekit Dashboard',
   slug: 'homekit-dashboard',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'web'],
   icon: './assets/icon.png',
   orientation: 'default',

@@ -12,6 +12,7 @@ import { FaultsScreen } from '@/features/settings/faults-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { isTablet } from '@/lib/form-factor';
 import { Surface } from './surface';
+import { usePreloading } from './use-preloading';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -22,6 +23,7 @@ const linking: LinkingOptions<Routes> = {
 };
 
 export function Navigator(): ReactNode {
+  usePreloading();
   return (
     <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <Surface>{children}</Surface>}>

@@ -1,8 +1,7 @@
-import { closeAllSheets, loadDeferredParts } from '@/components/ui';
+import { closeAllSheets } from '@/components/ui';
 import { homeRules } from '@/features/accessories/accessory-types';
 import { presentConfirmations } from '@/features/accessories/common/present-confirmations';
 import { presentOutcome } from '@/features/accessories/present-outcome';
-import { loadIconLibrary } from '@/features/widget-editor/icon-library';
 import { followForeground } from '@/lib/foreground';
 import { createHomeGateway } from '@/lib/home/home-gateway';
 import { useWording } from '@/lib/i18n';
@@ -27,9 +26,6 @@ export function start(): (() => void) | undefined {
     startConnection({ gateway, rules: homeRules, clock: systemClock, onOutcome: presentOutcome }),
     presentConfirmations(),
     closeAllSheets,
-    // Kept off the way to the first tiles, yet ready before the first long-press.
-    systemClock.after(800, loadDeferredParts),
-    systemClock.after(1200, loadIconLibrary),
   ];
   return () => stops.forEach(stop => stop());
 }

@@ -10,7 +10,7 @@ export function Surface({ children }: { children: ReactNode }): ReactNode {
   // The upper layer fades in for one change and out for the next, so that one of the two is always the old colour.
   const [layers, setLayers] = useState({ lower: key, upper: key, showsUpper: false });
   if (key !== (layers.showsUpper ? layers.upper : layers.lower))
-    setLayers({ ...layers, [layers.showsUpper ? 'lower' : 'upper']: key, showsUpper: !layers.showsUpper });
+    setLayers(layers.showsUpper ? { ...layers, lower: key, showsUpper: false } : { ...layers, upper: key, showsUpper: true });
 
   return (
     <View testID={`background:${key}`} className="flex-1" style={{ backgroundColor: backgrounds[key].page }}>

@@ -23,9 +23,10 @@ type Props = Omit<TouchableProps, 'children' | 'disabled'> & { label: string; ki
 
 type ButtonProps = Props & { glyph?: GlyphName; tight?: boolean };
 
-export function Button({ label, glyph, kind = 'secondary', tight = kind === 'link', disabled, className, ...props }: ButtonProps): ReactNode {
+export function Button({ label, glyph, kind = 'secondary', tight, disabled, className, ...props }: ButtonProps): ReactNode {
+  const shape = tight ?? kind === 'link' ? 'tight' : 'pill';
   return (
-    <Touchable role="button" disabled={disabled} className={surface({ kind, shape: tight ? 'tight' : 'pill', disabled, className })} {...props}>
+    <Touchable role="button" disabled={disabled} className={surface({ kind, shape, disabled, className })} {...props}>
       {glyph && <Glyph name={glyph} size={20} tone={toneOf[kind]} />}
       <Text type="name" tone={toneOf[kind]} className="shrink text-center">{label}</Text>
     </Touchable>

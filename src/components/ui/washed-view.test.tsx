@@ -1,11 +1,17 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Fade } from './fade';
+import { FADE_MS } from './motion';
 import { WashedView } from './washed-view';
 
 jest.useFakeTimers();
 
-it.each([['the same', 'lamp', 1], ['another', 'socket', 0]])('when its wash goes while it shows %s tile (%s), it fades %i layers', (_, next, layers) => {
-  render(<WashedView testID="lamp" wash="#ff0000" />);
-  screen.rerender(<WashedView testID={next} wash={undefined} />);
-  expect(screen.UNSAFE_queryAllByType(Fade)).toHaveLength(layers);
+const layers = () => screen.UNSAFE_queryAllByType(Fade);
+
+it('takes a layer of its own only while its wash fades', () => {
+  render(<WashedView wash="#ff0000" />);
+  expect(layers()).toHaveLength(0);
+  screen.rerender(<WashedView wash={undefined} />);
+  expect(layers()).toHaveLength(1);
+  act(() => jest.advanceTimersByTime(FADE_MS));
+  expect(layers()).toHaveLength(0);
 });

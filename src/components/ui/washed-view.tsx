@@ -6,34 +6,30 @@ import { Fade } from './fade';
 import { gradient } from './gradient';
 import { FADE_MS } from './motion';
 
-type Props = ViewProps & {
-  wash: string | undefined;
-  /** What the view shows, by default its `testID`. When a list recycles it for another, the wash changes without fading. */
-  subject?: string;
-};
+type Props = ViewProps & { wash: string | undefined };
 
 /** `fading` is the colour on its way in or out, and `from` the opacity that it set out with. */
-type Shown = { subject?: string; wash?: string; fading?: string; from?: number };
+type Shown = { wash?: string; fading?: string; from?: number };
 
 const washStyle = (colour: string): ViewStyle => gradient(`linear-gradient(to bottom, ${colour}42, ${colour}00)`);
 
-function next(shown: Shown, subject: string | undefined, wash: string | undefined): Shown {
+function next(shown: Shown, wash: string | undefined): Shown {
   const switched = !wash !== !shown.wash;
-  if (subject !== shown.subject || !(switched || shown.fading))
-    return { subject, wash };
-  return { subject, wash, fading: wash ?? shown.wash, from: shown.from ?? (wash ? 0 : 1) };
+  if (!switched && !shown.fading)
+    return { wash };
+  return { wash, fading: wash ?? shown.wash, from: shown.from ?? (wash ? 0 : 1) };
 }
 
 /** A tile's surface, with a colour that runs out from its top. Only while that fades in or out does it take a view of its own. */
-export function WashedView({ wash, testID, subject = testID, className = '', style, children, ...props }: Props): ReactNode {
-  const [shown, setShown] = useState<Shown>({ subject, wash });
-  if (shown.subject !== subject || shown.wash !== wash)
-    setShown(next(shown, subject, wash));
+export function WashedView({ wash, className = '', style, children, ...props }: Props): ReactNode {
+  const [shown, setShown] = useState<Shown>({ wash });
+  if (shown.wash !== wash)
+    setShown(next(shown, wash));
 
   useEffect(() => {
     if (!shown.fading)
       return;
-    const timer = setTimeout(setShown, FADE_MS, { subject: shown.subject, wash: shown.wash });
+    const timer = setTimeout(setShown, FADE_MS, { wash: shown.wash });
     return () => clearTimeout(timer);
   }, [shown]);
 
@@ -41,7 +37,7 @@ export function WashedView({ wash, testID, subject = testID, className = '', sty
   const background = /(?:^|\s)bg-/.test(className) ? '' : 'bg-tile';
   const atRest = wash && !fading ? washStyle(wash) : undefined;
   return (
-    <View {...props} testID={testID} className={`${background} ${fading ? 'overflow-hidden' : ''} ${className}`} style={[style, atRest]}>
+    <View {...props} className={`${background} ${fading ? 'overflow-hidden' : ''} ${className}`} style={[style, atRest]}>
       {fading ? <Fade from={from} opacity={wash ? 1 : 0} style={washStyle(fading)} /> : null}
       {children}
     </View>

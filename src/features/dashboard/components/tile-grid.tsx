@@ -5,7 +5,7 @@ import type { GridProps } from '../scroll-place';
 import type { CellProps } from '@/lib/cell-view';
 import type { Widget } from '@/types/layout';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { usePageMetrics } from '@/components/ui';
 import { ListCell } from '@/lib/list-cell';
 import { packRows, rowOf, spanOf } from '../rows';
@@ -13,8 +13,8 @@ import { placeOf } from '../scroll-place';
 import { TILE_GAP, useColumns } from '../use-columns';
 import { WidgetTile } from './widget-tile';
 
-/** Twice this is drawn beyond the screen, most of it ahead of a scroll. */
-const DRAW_DISTANCE = 250;
+/** Twice this is drawn beyond the screen, most of it ahead of a scroll. A panel mostly rests, and then keeps about one unseen row up to date. */
+const DRAW_DISTANCE = { resting: 100, scrolled: 250 };
 
 /** The rows beyond the screen wait this long, so that they hold up neither the first screenful nor a quick second chip. */
 const DRAW_BEYOND_AFTER_MS = 150;
@@ -35,9 +35,9 @@ export function TileGrid({ widgets, startAt, onPlace }: GridProps): ReactNode {
   const { bottom } = usePageMetrics();
   const rows = packRows(widgets, count);
   const [startRow] = useState(() => rowOf(rows, startAt));
-  const [drawDistance, setDrawDistance] = useState(0);
+  const [drawDistance, drawAtLeast] = useReducer((drawn: number, wanted: number) => Math.max(drawn, wanted), 0);
   useEffect(() => {
-    const timer = setTimeout(setDrawDistance, DRAW_BEYOND_AFTER_MS, DRAW_DISTANCE);
+    const timer = setTimeout(drawAtLeast, DRAW_BEYOND_AFTER_MS, DRAW_DISTANCE.resting);
     return () => clearTimeout(timer);
   }, []);
 
@@ -47,6 +47,8 @@ export function TileGrid({ widgets, startAt, onPlace }: GridProps): ReactNode {
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (drawDistance < DRAW_DISTANCE.scrolled)
+      drawAtLeast(DRAW_DISTANCE.scrolled);
     const first = listRef.current?.getFirstVisibleIndex() ?? 0;
     const { y = 0, height = 0 } = listRef.current?.getLayout(first) ?? {};
     const mostlyGone = nativeEvent.contentOffset.y > y + height / 2;

@@ -21,7 +21,7 @@ function UsualTile({ accessory, name, iconKey, testID, onCustomize }: TileProps)
   const room = useRoomCaption(name, accessory.roomName);
   const { id } = accessory;
   const look = lookOf(accessory, wording, iconKey);
-  const { action, surface, flag } = look;
+  const { action, surface, flag, icon } = look;
   const { strong, weak } = tileTones[surface];
   const { quick } = accessoryTypes[accessory.category];
   const Quick = mode === 'live' && surface !== 'dormant' && quick?.applies(accessory) ? quick.Controls : undefined;
@@ -48,15 +48,14 @@ function UsualTile({ accessory, name, iconKey, testID, onCustomize }: TileProps)
       buttons={Quick
         ? <View className="absolute top-2 right-2 flex-row gap-1"><Quick accessory={accessory} name={name} /></View>
         : mode === 'live' && <DetailsButton name={name} tone={weak} onPress={showDetails} />}
+      className="justify-end pt-15"
     >
-      <IconSquare {...look.icon} accent={surface === 'emergency' ? 'white' : look.icon.accent} />
+      <IconSquare glyph={icon.glyph} badge={icon.badge} accent={surface === 'emergency' ? 'white' : icon.accent} className="absolute top-3 left-3" />
       {(mode !== 'arranging' || look.figure) && <TileCorner look={look} />}
-      <View>
-        {flag ? <Text type="captionStrong" tone={weak === 'muted' ? 'heat' : weak}>{flag}</Text> : null}
-        {room ? <Text type="caption" tone={weak} numberOfLines={1}>{room}</Text> : null}
-        <TileName name={name} tone={strong} />
-        <TileState look={look} inset={!Quick} />
-      </View>
+      {flag ? <Text type="captionStrong" tone={weak === 'muted' ? 'heat' : weak}>{flag}</Text> : null}
+      {room ? <Text type="caption" tone={weak} numberOfLines={1}>{room}</Text> : null}
+      <TileName name={name} tone={strong} />
+      <TileState look={look} inset={!Quick} />
     </TileFrame>
   );
 }

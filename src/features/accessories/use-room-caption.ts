@@ -1,4 +1,5 @@
 import type { Widget } from '@/types/layout';
+import { useMemo } from 'react';
 import { foldText } from '@/lib/text/fold';
 import { useWidgets } from '@/stores/layout/widget-store';
 
@@ -15,5 +16,6 @@ const spaced = (text: string): string => ` ${foldText(text).replace(/[\s\-_(/]+/
 
 /** A tile's room, unless its name already holds it or all tiles share one. "Garden" doesn't hold "Den". */
 export function useRoomCaption(name: string, roomName: string): string | undefined {
-  return useWidgets(spanRooms) && roomName !== '' && !spaced(name).includes(spaced(roomName)) ? roomName : undefined;
+  const told = useMemo(() => spaced(name).includes(spaced(roomName)), [name, roomName]);
+  return useWidgets(spanRooms) && !told ? roomName : undefined;
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Action } from '@/components/ui';
+import { use } from 'react';
 import { View } from 'react-native';
 import { Touchable, WashedView } from '@/components/ui';
 import { tick } from '@/lib/haptics';
 import { useTileMode } from './tile-mode';
+import { TileWidthContext } from './tile-width';
 
 const surfaces = {
   normal: 'border-tile-edge bg-tile',
@@ -26,12 +28,15 @@ type Props = {
   hold?: Action;
   /** Buttons over the tile. They are its siblings, because a button can't hold buttons. */
   buttons?: ReactNode;
+  /** How the children share its height. */
+  className?: string;
   children: ReactNode;
 };
 
-export function TileFrame({ testID, label, surface = 'normal', wash, onPress, repeats, hold, buttons, children }: Props): ReactNode {
+export function TileFrame({ testID, label, surface = 'normal', wash, onPress, repeats, hold, buttons, className = 'justify-between gap-1', children }: Props): ReactNode {
   const live = useTileMode() === 'live';
-  const layout = 'min-h-11 grow justify-between gap-1 p-3 select-none';
+  const width = use(TileWidthContext);
+  const layout = `min-h-11 grow p-3 select-none ${className}`;
 
   function onHold(): void {
     tick();
@@ -39,7 +44,7 @@ export function TileFrame({ testID, label, surface = 'normal', wash, onPress, re
   }
 
   return (
-    <WashedView testID={testID} wash={wash} className={`min-h-36 grow rounded-xl border ${surfaces[surface]}`}>
+    <WashedView testID={testID} wash={wash} className={`min-h-36 grow rounded-xl border ${surfaces[surface]}`} style={{ width, maxWidth: width }}>
       {live && (onPress || hold)
         ? (
             <Touchable

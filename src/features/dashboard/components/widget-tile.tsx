@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import type { Widget } from '@/types/layout';
 import { memo, use } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { AccessoryTile } from '@/features/accessories/accessory-tile';
 import { TileFrame } from '@/features/accessories/common/tile-frame';
+import { TileWidthContext } from '@/features/accessories/common/tile-width';
 import { useWording } from '@/lib/i18n';
 import { useLiveAccessory } from '@/stores/live';
 import { FilterContext } from '../filter-context';
@@ -43,9 +43,9 @@ function BrokenTile({ widget, retry }: Props & { retry: () => void }): ReactNode
 
 /** A fault in one tile costs only that tile. */
 export const WidgetTile = memo(({ widget, width }: Props & { width: number }): ReactNode => (
-  <View style={{ width }}>
+  <TileWidthContext value={width}>
     <ErrorBoundary resetKeys={[widget]} fallbackRender={({ resetErrorBoundary }) => <BrokenTile widget={widget} retry={resetErrorBoundary} />}>
       <Content widget={widget} />
     </ErrorBoundary>
-  </View>
+  </TileWidthContext>
 ));

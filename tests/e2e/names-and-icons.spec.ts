@@ -182,12 +182,12 @@ test('a screen reader hears names and states, opens details and reorders', async
   await app.dashboard([lamp(), door]);
   await app.customize('1.10', { name: 'Sofa Lamp' });
   await app.customize('2.10', { name: 'Garden Gate' });
-  await expect(app.button('Sofa Lamp, on, 40 percent')).toBeVisible();
+  await expect(app.button('Sofa Lamp, on, 40 percent, Lounge')).toBeVisible();
   await app.button('Details, Sofa Lamp').press('Enter');
   await expect(app.sheet).toHaveAccessibleName('Sofa Lamp');
   await expect(app.sheet).toBeFocused();
   await app.finish();
-  await app.button('Garden Gate, Locked').press('Enter');
+  await app.button('Garden Gate, Locked, Hall').press('Enter');
   await expect(app.sheet).toHaveAccessibleName('Unlock Garden Gate?');
   await app.finish('Cancel');
 

@@ -1,5 +1,6 @@
 import { alarm, camera, detector, device, garageDoor, light, lock, withHealth } from '../../src/lib/home/stand-in/blueprints';
 import { expect, phone, test } from './support/fixtures';
+import { damagedWords } from './support/text-fit';
 
 const STATE = 11;
 const status = app => app.page.getByTestId('home-status');
@@ -27,6 +28,13 @@ test('the status line says what needs attention under any chip, and lists it wit
   await expect(rows).toContainText(['Locked', 'Open', 'No response', 'Off', 'On']);
   await app.finish();
   await expect(status(app)).toHaveAccessibleName('Garage open, 1 not responding, 1 light on');
+});
+
+test('in a narrow window, the status line\'s counts give way and no word is cut', async ({ app }) => {
+  await app.dashboard(house);
+  await app.page.setViewportSize({ width: 320, height: 820 });
+  await expect(status(app)).toHaveText(/Back Door unlocked\+1$/);
+  expect(await damagedWords(status(app))).toEqual([]);
 });
 
 test('the status line names as many as fit, and counts the rest', async ({ app }) => {

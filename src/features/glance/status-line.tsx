@@ -37,7 +37,7 @@ export function StatusLine(): ReactNode {
   const summary = counts.join(' · ');
   const { text, more } = fitPhrases(exposed, size, width - PADDING - estimatedWidth(summary, size));
   // What is open comes first. The counts give way where both don't fit.
-  const showsCounts = summary !== '' && (text === '' || width === 0 || estimatedWidth(text + summary, size) + PADDING / 2 <= width);
+  const showsCounts = summary !== '' && (text === '' || width === 0 || estimatedWidth(text + summary, size) + PADDING <= width);
   return (
     <View className="items-start" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Touchable

@@ -162,7 +162,7 @@ test('a camera is asked on open and every 10 s, never twice at once, and not whi
 
 test('a camera that is scrolled away or behind Settings is not asked', async ({ app }) => {
   await app.page.clock.install();
-  await app.dashboard([...Array.from({ length: 36 }, (_, index) => lamp(index + 1, `Lamp ${index}`)), device(99, 'Yard', 'Yard', camera())]);
+  await app.dashboard([...Array.from({ length: 30 }, (_, index) => lamp(index + 1, `Lamp ${index}`)), device(99, 'Yard', 'Yard', camera())]);
   await expect(app.tile('99.10')).toBeAttached();
   await expect(app.tile('99.10')).not.toBeInViewport();
   await app.page.clock.runFor(11_000);

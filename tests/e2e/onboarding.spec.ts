@@ -75,3 +75,15 @@ test('each demo home covers every chip of accessories', async ({ app }) => {
     await app.tap(/^Switch home/);
   }
 });
+
+test('sheets and icons wait for the dashboard, however long that takes, and then load unasked', async ({ app }) => {
+  const scripts = [];
+  app.page.on('request', request => request.url().endsWith('.js') && scripts.push(request.url()));
+  await app.page.clock.install();
+  await app.launch();
+  await app.tap('Continue');
+  await app.page.clock.runFor(10_000);
+  expect(scripts).toHaveLength(1);
+  await app.tap(/^Maple Street/);
+  await expect.poll(() => scripts.length).toBe(3);
+});
